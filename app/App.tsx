@@ -1,0 +1,38 @@
+import { Alegreya_400Regular } from '@expo-google-fonts/alegreya/400Regular';
+import { Alegreya_700Bold } from '@expo-google-fonts/alegreya/700Bold';
+import { AtkinsonHyperlegible_400Regular } from '@expo-google-fonts/atkinson-hyperlegible/400Regular';
+import { AtkinsonHyperlegible_700Bold } from '@expo-google-fonts/atkinson-hyperlegible/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toasts } from '@/src/components/ui/Toasts';
+import { useTheme } from '@/src/hooks/useTheme';
+import { i18n } from './i18n';
+import { RootStack } from './RootStack';
+
+export function App() {
+  const { variables } = useTheme();
+  const [fontsLoaded, fontError] = useFonts({
+    Alegreya_400Regular,
+    Alegreya_700Bold,
+    AtkinsonHyperlegible_400Regular,
+    AtkinsonHyperlegible_700Bold,
+    ...Ionicons.font,
+  });
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <View style={variables} className="flex-1 bg-background">
+            <Toasts>{(fontsLoaded || fontError) && <RootStack />}</Toasts>
+          </View>
+        </I18nextProvider>
+        <StatusBar style="auto" />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

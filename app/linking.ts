@@ -1,0 +1,22 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { StackRoutes } from '@/src/hooks/useRoutes';
+
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: [createURL('/'), 'barnstar://'],
+  config: {
+    // Home lies under any screen opened by link, so Back leads there.
+    initialRouteName: 'Home',
+    screens: {
+      Home: { screens: { Designs: '', Gallery: 'gallery', Lore: 'lore', Remedies: 'remedies', Settings: 'settings' } },
+      Editor: 'design/:id',
+      PaintSetup: 'design/:id/paint',
+      PaintSteps: 'design/:id/steps',
+      GalleryDetail: 'gallery/:id',
+      Article: 'lore/:id',
+      RemedyEntry: 'remedies/:number',
+      About: 'about',
+      NotFound: '*',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+import { Page } from '@/src/components/ui/Page';
+
+export const ArticleScreen = () => <Page title="Article" />;

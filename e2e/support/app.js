@@ -1,0 +1,52 @@
+// Serves the web export and fails any test in which the page logs an error or calls another host.
+import { test as base, expect } from '@playwright/test';
+import { createServer } from 'node:http';
+import sirv from 'sirv';
+
+export { expect };
+
+export const test = base.extend({
+  site: [
+    async ({ browserName: _ }, provide) => {
+      const server = createServer(sirv('dist', { single: true }));
+      await new Promise((ready) => server.listen(0, '127.0.0.1', ready));
+      await provide(`http://127.0.0.1:${server.address().port}`);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ site }, provide) => provide(site),
+  page: async ({ page, site }, provide) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.stack));
+    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on('request', (request) => {
+      const url = request.url();
+      if (url.startsWith('http') && !url.startsWith(site)) faults.push(`outside request: ${url}`);
+    });
+    await provide(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+/** The topmost control with this label. */
+export const control = (page, name) =>
+  ['tab', 'radio', 'link', 'switch']
+    .reduce(
+      (any, role) => any.or(page.getByRole(role, { name, exact: true })),
+      page.getByRole('button', { name, exact: true }),
+    )
+    .last();
+
+export async function press(page, ...names) {
+  for (const name of names) await control(page, name).click();
+}
+
+/** Opens `path` on a device that already holds these saved designs. */
+export async function openWith(page, designs, path = '/') {
+  await page.goto('/metadata.json');
+  await page.evaluate((all) => {
+    for (const data of all) localStorage.setItem(`design:${data.id}`, JSON.stringify({ version: 1, data }));
+  }, designs);
+  await page.goto(path);
+}

@@ -1,0 +1,53 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import type { TabRoutes } from '@/src/hooks/useRoutes';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Designs: 'star',
+  Gallery: 'images',
+  Lore: 'book',
+  Remedies: 'leaf',
+  Settings: 'cog',
+};
+
+interface TabBarProps extends BottomTabBarProps {
+  /** Stands at the side, on a wide screen. */
+  rail: boolean;
+}
+
+export function TabBar({ state, navigation, insets, rail }: TabBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="tablist"
+      className={`border-border bg-surface ${rail ? 'border-r' : 'flex-row border-t'}`}
+      style={{ paddingTop: rail ? insets.top + 8 : 0, paddingBottom: insets.bottom, paddingLeft: insets.left }}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const selected = index === state.index;
+        const tone = selected ? 'primary' : 'secondary';
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            aria-label={t(`tabs.${name}`)}
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name)}
+            className={`items-center justify-center active:opacity-60 ${rail ? 'w-24 py-3' : 'flex-1 py-1.5'}`}
+          >
+            <View className={`rounded-full px-4 py-1 ${selected ? 'bg-primary/15' : 'bg-surface'}`}>
+              <Icon name={ICONS[name]} tone={tone} />
+            </View>
+            <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {t(`tabs.${name}`)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

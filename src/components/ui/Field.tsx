@@ -1,0 +1,30 @@
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '@/src/hooks/useTheme';
+import { Text } from './Text';
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+}
+
+export function Field({ label, error, ...rest }: FieldProps) {
+  const { colors } = useTheme();
+  return (
+    <View className="gap-1">
+      <Text variant="label" tone="secondary">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.secondary}
+        className={`min-h-12 rounded-lg border bg-surface px-3 font-body text-[18px] text-text ${error ? 'border-primary' : 'border-secondary'}`}
+        {...rest}
+      />
+      {error !== undefined && (
+        <Text role="alert" aria-live="polite" variant="label" tone="primary">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}

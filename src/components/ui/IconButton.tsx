@@ -1,0 +1,23 @@
+import { Pressable, type PressableProps } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import type { Tone } from './Text';
+
+interface IconButtonProps extends Omit<PressableProps, 'children'> {
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+}
+
+export function IconButton({ label, icon, tone, disabled, className = '', ...rest }: IconButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      className={`h-11 w-11 items-center justify-center rounded-full active:bg-primary/15 ${disabled ? 'opacity-40' : ''} ${className}`}
+      {...rest}
+    >
+      <Icon name={icon} size={24} tone={tone} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRoutes } from '@/src/hooks/useRoutes';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface PageProps {
+  /** A string, or a control that stands in the title's place. */
+  title: ReactNode;
+  /** A tab's icon. A page without one is on the stack, and has a way back. */
+  icon?: IconName;
+  backLabel?: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A screen's frame: its header, clear of the notch and the home bar. */
+export function Page({ title, icon, backLabel, actions, children }: PageProps) {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: top, paddingBottom: icon ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+    >
+      <View className={`flex-row items-center ${icon ? 'min-h-16 gap-2 px-4' : 'min-h-14 gap-1 px-2'}`}>
+        {icon ? (
+          <Icon name={icon} size={26} />
+        ) : (
+          <IconButton icon="chevron-back" label={backLabel ?? t('common.back')} onPress={() => routes.goBack()} />
+        )}
+        {typeof title === 'string' ? (
+          <Text
+            role="heading"
+            variant={icon ? 'title' : 'heading'}
+            tone="primary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            className="flex-1"
+          >
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A page's scrolling column, of a width that reads well. */
+export function PageScroll({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+      <View className="w-full max-w-2xl gap-3 self-center px-4 pb-6 pt-1">{children}</View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,42 @@
+import { Pressable, View, type PressableProps } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface RowProps extends Omit<PressableProps, 'children'> {
+  title: string;
+  detail?: string;
+  /** What the round badge holds: an icon, or a number. */
+  badge: IconName | number;
+}
+
+export function Row({ title, detail, badge, disabled, className = '', ...rest }: RowProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={title}
+      accessibilityHint={detail}
+      disabled={disabled}
+      className={`flex-row items-center gap-3 rounded-xl border border-border bg-surface p-3 active:bg-background ${disabled ? 'opacity-40' : ''} ${className}`}
+      {...rest}
+    >
+      <View className="h-11 w-11 items-center justify-center rounded-full bg-primary/10">
+        {typeof badge === 'number' ? (
+          <Text variant="strong" tone="primary" maxFontSizeMultiplier={1.2}>
+            {badge}
+          </Text>
+        ) : (
+          <Icon name={badge} />
+        )}
+      </View>
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="small" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={20} tone="secondary" />
+    </Pressable>
+  );
+}

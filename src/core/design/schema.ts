@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { colorsSchema, findPalette, slotSchema } from './palettes';
+
+export const SYMMETRIES = [4, 5, 6, 8, 12, 16] as const;
+export const LAYER_KINDS = ['disc', 'ring', 'scallop', 'rosette', 'star', 'motif'] as const;
+export const MOTIF_KINDS = ['bird', 'tulip', 'heart', 'leaf'] as const;
+export const SCALLOPS_PER_DIVISION = [1, 2, 3, 4] as const;
+export const MAX_LAYERS = 32;
+export const MAX_NAME_LENGTH = 60;
+export const DEPTH = { min: 0.1, max: 0.9 };
+export const MOTIF_SCALE = { min: 0.05, max: 0.4 };
+
+export const symmetrySchema = z.literal(SYMMETRIES, 'Unsupported symmetry');
+export type Symmetry = z.infer<typeof symmetrySchema>;
+export type LayerKind = (typeof LAYER_KINDS)[number];
+export type MotifKind = (typeof MOTIF_KINDS)[number];
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name')
+  .refine((name) => [...name].length <= MAX_NAME_LENGTH, `A name has at most ${MAX_NAME_LENGTH} characters`);
+
+const fractionOfRadius = z.number().min(0).max(1);
+
+const signLayerSchema = z
+  .object({
+    kind: z.enum(LAYER_KINDS),
+    order: z.int(),
+    visible: z.boolean(),
+    rInner: fractionOfRadius,
+    rOuter: fractionOfRadius,
+    multiplier: z.literal([1, 2]),
+    depth: z.number().min(DEPTH.min).max(DEPTH.max),
+    scallops: z.int(),
+    motifKind: z.enum(MOTIF_KINDS).nullable(),
+    motifScale: z.number().min(MOTIF_SCALE.min).max(MOTIF_SCALE.max),
+    rotationStep: z.int(),
+    fillSlot: slotSchema,
+    strokeSlot: slotSchema.nullable(),
+    accentSlot: slotSchema.nullable().default(null),
+  })
+  .refine((layer) => layer.rInner < layer.rOuter, 'The inner radius must be less than the outer radius')
+  .refine((layer) => layer.kind !== 'disc' || layer.rInner === 0, 'A disc has no inner radius')
+  .refine((layer) => layer.kind !== 'motif' || layer.motifKind !== null, 'A motif layer needs a motif');
+
+const layerSchema = signLayerSchema.safeExtend({ id: z.string().min(1) });
+const listOf = <T extends z.ZodType>(layer: T) =>
+  z.array(layer).max(MAX_LAYERS, `A design has at most ${MAX_LAYERS} layers`);
+
+/** A design without ids or timestamps: what the gallery holds, and all that drawing and the guide need. */
+export const signSchema = z
+  .object({
+    name: nameSchema,
+    symmetry: symmetrySchema,
+    paletteId: z
+      .string()
+      .refine((id) => findPalette(id), 'Unknown palette')
+      .nullable(),
+    customColors: colorsSchema,
+    layers: listOf(signLayerSchema),
+    sourceGalleryId: z.string().nullable(),
+  })
+  .refine(
+    ({ layers, symmetry }) =>
+      layers.every(
+        (layer) => layer.kind !== 'scallop' || SCALLOPS_PER_DIVISION.some((k) => layer.scallops === k * symmetry),
+      ),
+    'A border has 1 to 4 scallops for each division',
+  );
+
+export const designSchema = signSchema
+  .safeExtend({
+    id: z.string().min(1),
+    layers: listOf(layerSchema),
+    createdAt: z.int(),
+    updatedAt: z.int(),
+    /** A file name, since iOS moves the app's folder on update. Empty when there is no file. */
+    thumbnailPng: z.string(),
+  })
+  .refine(({ layers }) => new Set(layers.map(({ id }) => id)).size === layers.length, 'Two layers share an id');
+
+export type SignLayer = z.infer<typeof signLayerSchema>;
+export type Layer = z.infer<typeof layerSchema>;
+export type Sign = z.infer<typeof signSchema>;
+export type Design = z.infer<typeof designSchema>;
+
+/** The layers that show, bottom first. */
+export const paintedLayers = <T extends SignLayer>(sign: { layers: T[] }): T[] =>
+  sign.layers.filter((layer) => layer.visible).sort((a, b) => a.order - b.order);
