@@ -1,0 +1,34 @@
+// Reads one job a line, {design, diameter, unit}, and prints its guide: as text, or with --json as one line a job.
+import { createInterface } from 'node:readline';
+import { z } from 'zod';
+import { signSchema } from '@/src/core/design/schema';
+import { parseDiameter } from '@/src/core/guide/diameter';
+import { buildGuide } from '@/src/core/guide/guide';
+import { unitSchema } from '@/src/core/guide/lengths';
+
+const jobSchema = z.object({ design: signSchema, diameter: z.union([z.number(), z.string()]), unit: unitSchema });
+
+function answer(line: string) {
+  let json: unknown;
+  try {
+    json = JSON.parse(line);
+  } catch {
+    return { error: 'The job is not JSON' };
+  }
+  const job = jobSchema.safeParse(json);
+  if (!job.success) return { error: job.error.issues[0]!.message };
+  const typed = parseDiameter(String(job.data.diameter), job.data.unit);
+  return 'error' in typed ? typed : { ...typed.board, steps: buildGuide(job.data.design, typed.board) };
+}
+
+function asText(result: ReturnType<typeof answer>): string {
+  if ('error' in result) return result.error;
+  return result.steps
+    .map(({ index, stage, title, propositionRef, text }) => `${index + 1}. ${stage}: ${title} [${propositionRef ?? 'paint'}]\n   ${text}`)
+    .join('\n');
+}
+
+const format = process.argv.includes('--json') ? JSON.stringify : asText;
+createInterface({ input: process.stdin }).on('line', (line) => {
+  if (line.trim()) console.log(format(answer(line)));
+});
