@@ -24,7 +24,10 @@ function answer(line: string) {
 function asText(result: ReturnType<typeof answer>): string {
   if ('error' in result) return result.error;
   return result.steps
-    .map(({ index, stage, title, propositionRef, text }) => `${index + 1}. ${stage}: ${title} [${propositionRef ?? 'paint'}]\n   ${text}`)
+    .map(
+      ({ index, stage, title, propositionRef, text }) =>
+        `${index + 1}. ${stage}: ${title} [${propositionRef ?? 'paint'}]\n   ${text}`,
+    )
     .join('\n');
 }
 

@@ -2,7 +2,15 @@
 import { paintedLayers, type Sign, type SignLayer, type Symmetry } from '../design/schema';
 import { unreachable } from '../unreachable';
 import type { Shape } from './figure';
-import { motifMeasures, OUTLINE_WIDTH, petalMeasures, scallopMeasures, solidBand, starMeasures, turnsOf } from './measures';
+import {
+  motifMeasures,
+  OUTLINE_WIDTH,
+  petalMeasures,
+  scallopMeasures,
+  solidBand,
+  starMeasures,
+  turnsOf,
+} from './measures';
 import type { Band } from './measures';
 import { clamp, range, TAU, wrap } from './plane';
 
@@ -26,7 +34,9 @@ function footprintOf(layer: SignLayer, symmetry: Symmetry): Footprint {
   const twoTone = layer.accentSlot !== null;
   const base = { layer, turns, reach: [layer.rInner, layer.rOuter] as const, solid: solidBand(layer, symmetry) };
   const halves = (clockwise: Span[]) =>
-    twoTone ? { fill: mirrored(clockwise), accent: clockwise } : { fill: [...mirrored(clockwise), ...clockwise], accent: [] };
+    twoTone
+      ? { fill: mirrored(clockwise), accent: clockwise }
+      : { fill: [...mirrored(clockwise), ...clockwise], accent: [] };
   switch (layer.kind) {
     case 'disc':
     case 'ring':
@@ -36,7 +46,12 @@ function footprintOf(layer: SignLayer, symmetry: Symmetry): Footprint {
       const clockwiseAt = (radius: number): Span[] => {
         if (radius <= nearest) return [[0, half]];
         const [into, outOf] = edgeAt(radius);
-        return radius < rValley ? [[0, into], [outOf, half]] : [[0, into]];
+        return radius < rValley
+          ? [
+              [0, into],
+              [outOf, half],
+            ]
+          : [[0, into]];
       };
       return { ...base, at: (radius) => halves(clockwiseAt(radius)) };
     }
@@ -76,10 +91,14 @@ function showsAt(radius: number, spans: Span[], own: Footprint, later: Footprint
     .filter(({ layer, reach }) => layer.kind !== 'motif' && within(radius, reach))
     .flatMap(({ turns, at }) => {
       const { fill, accent } = at(radius);
-      return [...fill, ...accent].map(([from, to]) => ({ from: turns[0]! + from, width: to - from, copies: turns.length }));
+      return [...fill, ...accent].map(([from, to]) => ({
+        from: turns[0]! + from,
+        width: to - from,
+        copies: turns.length,
+      }));
     });
   const bareSomewhere = (from: number, to: number) => {
-    for (let turn = from + SLIVER; turn < to; ) {
+    for (let turn = from + SLIVER; turn < to;) {
       const ahead = covers.map((cover) => cover.width - wrap((turn - cover.from) * cover.copies) / cover.copies);
       const covered = Math.max(-1, ...ahead);
       if (covered < 0) return true;
@@ -93,7 +112,9 @@ function showsAt(radius: number, spans: Span[], own: Footprint, later: Footprint
 
 /** Radii to test across a layer: an even spread, and one between every two places where a later layer starts or ends. */
 function radiiAcross({ reach: [low, high] }: Footprint, later: Footprint[]): number[] {
-  const ends = later.flatMap(({ reach, solid }) => [...reach, ...(solid ?? [])]).filter((end) => low < end && end < high);
+  const ends = later
+    .flatMap(({ reach, solid }) => [...reach, ...(solid ?? [])])
+    .filter((end) => low < end && end < high);
   const cuts = [...range(25).map((i) => low + (i * (high - low)) / 24), ...ends].sort((a, b) => b - a);
   return cuts.slice(1).flatMap((cut, i) => (cuts[i]! - cut > SLIVER ? [(cut + cuts[i]!) / 2] : []));
 }
@@ -104,15 +125,21 @@ function outlineShows(own: Footprint, radii: number[], shows: (radius: number, s
   const half = 0.5 / own.turns.length;
   const round = kind === 'disc' || kind === 'ring';
   const circles = round ? [rInner, rOuter] : kind === 'star' || kind === 'scallop' ? [rInner] : [];
-  const onCircle = (radius: number) => radius > 0 && [radius - spill, radius + spill].some((r) => r < 1 && shows(r, [[-half, half]]));
+  const onCircle = (radius: number) =>
+    radius > 0 && [radius - spill, radius + spill].some((r) => r < 1 && shows(r, [[-half, half]]));
   const onEdges = (radius: number) => {
     const { fill } = own.at(radius);
     if (kind === 'motif') return shows(radius, fill);
     const width = spill / (TAU * radius);
-    const seamless = (end: number) => kind === 'rosette' ? end === 0 && accentSlot === null
-      : (end === 0 || Math.abs(end) === half) && (kind === 'scallop' || accentSlot === null);
+    const seamless = (end: number) =>
+      kind === 'rosette'
+        ? end === 0 && accentSlot === null
+        : (end === 0 || Math.abs(end) === half) && (kind === 'scallop' || accentSlot === null);
     const ends = fill.flat().filter((end) => !seamless(end));
-    return shows(radius, [...ends, ...ends.map((end) => -end)].map((end) => [end - width, end + width]));
+    return shows(
+      radius,
+      [...ends, ...ends.map((end) => -end)].map((end) => [end - width, end + width]),
+    );
   };
   return circles.some(onCircle) || (!round && radii.some(onEdges));
 }

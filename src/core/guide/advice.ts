@@ -4,7 +4,7 @@ import { paintedLayers, type Sign, type SignLayer, type Symmetry } from '../desi
 import { copiesOf, motifMeasures, petalMeasures, scallopMeasures, starMeasures } from '../figure/measures';
 import { TAU } from '../figure/plane';
 import { unreachable } from '../unreachable';
-import { formatLength, lengthText, MM_PER_UNIT, onBoard, type Board, type RealLength } from './lengths';
+import { formatLength, fromMillimetres, lengthText, onBoard, type Board, type RealLength } from './lengths';
 import type { ConstructionStep } from './step';
 
 /** In millimetres: the least that a compass swings, a brush fills and a hand copies, and the most a hinged compass opens. */
@@ -20,12 +20,22 @@ function details(layer: SignLayer, symmetry: Symmetry): [number, number][] {
       return [[rOuter - rInner, LIMITS.band]];
     case 'star': {
       const { rValley } = starMeasures(layer, copies);
-      return [[rValley, LIMITS.opening], [rOuter - rValley, LIMITS.band], [(TAU * rValley) / copies, LIMITS.band]];
+      return [
+        [rValley, LIMITS.opening],
+        [rOuter - rValley, LIMITS.band],
+        [(TAU * rValley) / copies, LIMITS.band],
+      ];
     }
     case 'rosette':
-      return [[petalMeasures(layer, copies).length, LIMITS.opening], [(TAU * (rInner + rOuter)) / 2 / copies, LIMITS.band]];
+      return [
+        [petalMeasures(layer, copies).length, LIMITS.opening],
+        [(TAU * (rInner + rOuter)) / 2 / copies, LIMITS.band],
+      ];
     case 'scallop':
-      return [[scallopMeasures(layer).radius, LIMITS.opening], [rOuter - rInner, LIMITS.band]];
+      return [
+        [scallopMeasures(layer).radius, LIMITS.opening],
+        [rOuter - rInner, LIMITS.band],
+      ];
     case 'motif':
       return [[motifMeasures(layer).side, LIMITS.motif]];
     default:
@@ -34,16 +44,17 @@ function details(layer: SignLayer, symmetry: Symmetry): [number, number][] {
 }
 
 export function adviceFor(sign: Sign, board: Board, steps: ConstructionStep[]) {
-  const mm = (fraction: number) => onBoard(fraction, board) * MM_PER_UNIT[board.unit];
   const tooFine = (layer: SignLayer) =>
-    mm(layer.rInner || layer.rOuter) < LIMITS.opening ||
-    details(layer, sign.symmetry).some(([size, least]) => mm(size) < least);
+    (layer.rInner || layer.rOuter) < fromMillimetres(LIMITS.opening, board) ||
+    details(layer, sign.symmetry).some(([size, least]) => size < fromMillimetres(least, board));
   const widest = Math.max(...steps.map((step) => step.radiusLength ?? 0)) as RealLength;
   return {
     firstOpening: lengthText(1, board),
     widestOpening: formatLength(widest, board.unit),
-    needsBeam: widest * MM_PER_UNIT[board.unit] > LIMITS.hingedCompass,
+    needsBeam: widest > onBoard(fromMillimetres(LIMITS.hingedCompass, board), board),
     straightedge: lengthText(2, board),
-    tooFine: paintedLayers(sign).filter(tooFine).map((layer) => layerName(layer, sign.layers)),
+    tooFine: paintedLayers(sign)
+      .filter(tooFine)
+      .map((layer) => layerName(layer, sign.layers)),
   };
 }

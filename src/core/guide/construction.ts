@@ -70,8 +70,10 @@ export class Construction {
 
   /** Keeps the compass if it is set right. Otherwise sets it on two points of the board, or else on the rule. */
   open(radius: number, ...from: [Point, Point] | []): Opening {
-    if (same(radius, this.compass)) return { radius, from: null, words: say`Keep the compass at ${this.length(radius)}.` };
-    if (from.length === 0) return { radius, from: null, words: say`Open the compass to ${this.length(radius)} on the rule.` };
+    if (same(radius, this.compass))
+      return { radius, from: null, words: say`Keep the compass at ${this.length(radius)}.` };
+    if (from.length === 0)
+      return { radius, from: null, words: say`Open the compass to ${this.length(radius)} on the rule.` };
     return this.setOn(...from);
   }
 

@@ -21,7 +21,8 @@ function circleAndDiameter(guide: Construction) {
   guide.step('diameter', {
     title: 'Rule a diameter',
     words: say`Lay the straightedge through ${top} and ${slate.center}, and rule right across the circle. The line meets
-      the far side of the rim at ${bottom}.`,
+      the far side of the rim at ${bottom}. Pencil each name beside its point. Rim names run clockwise, and later steps
+      fill in the ones between.`,
   });
 }
 

@@ -53,7 +53,8 @@ export const geometryOf = (sign: Sign) =>
       const { kind, rInner, rOuter } = layer;
       if (kind === 'disc' || kind === 'ring') return [kind, rInner, rOuter];
       const turns = turnsOf(layer, sign.symmetry);
-      const own = kind === 'star' ? [layer.depth] : kind === 'motif' ? [layer.motifKind, motifMeasures(layer).side] : [];
+      const own =
+        kind === 'star' ? [layer.depth] : kind === 'motif' ? [layer.motifKind, motifMeasures(layer).side] : [];
       return [kind, rInner, rOuter, turns.length, turns[0], ...own];
     }),
   ]);

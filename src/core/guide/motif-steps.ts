@@ -15,8 +15,18 @@ export function motifSteps(guide: Construction, layer: SignLayer) {
   const motif = layer.motifKind ?? 'tulip';
   const places = placesOf(layer, guide.plan.symmetry);
   const { rCenter, side } = motifMeasures(layer);
-  circleStep(guide, layer.rOuter, 'Draw the outer circle', `Each ${motif} will be centred halfway in from it to ${layer.rInner ? 'the next circle' : 'the centre'}.`);
-  circleStep(guide, layer.rInner, 'Draw the inner circle', `Each ${motif} will be centred halfway between it and the outer one.`);
+  circleStep(
+    guide,
+    layer.rOuter,
+    'Draw the outer circle',
+    `Each ${motif} will be centred halfway in from it to ${layer.rInner ? 'the next circle' : 'the centre'}.`,
+  );
+  circleStep(
+    guide,
+    layer.rInner,
+    'Draw the inner circle',
+    `Each ${motif} will be centred halfway between it and the outer one.`,
+  );
 
   const name = guide.family();
   const centres = new Map<number, Point>();

@@ -1,6 +1,7 @@
 // The three moves that every division is made of: halving, stepping a chord, and checking.
 import { distance, polar, TAU, type Vec } from '../figure/plane';
 import type { Construction, Opening } from './construction';
+import { fromMillimetres } from './lengths';
 import { around, chordOf, RIM } from './plan';
 import type { PencilKind } from './references';
 import { TICK } from './slate';
@@ -89,8 +90,17 @@ export function stepOff(guide: Construction, { kind, title, opening, reach, from
   const swings = from
     .map((place) => {
       const pin = guide.mark(place);
-      const targets = [around(place + reach), around(place - reach)].filter((end) => wanted.has(end) && !guide.hasMark(end));
-      return { pin, marks: targets.map((end) => guide.newMark(end, guide.slate.tick(pin, polar(1, end / RIM)))) };
+      const targets = [around(place + reach), around(place - reach)].filter(
+        (end) => wanted.has(end) && !guide.hasMark(end),
+      );
+      const marks = targets.map((end) => guide.newMark(end, guide.slate.tick(pin, polar(1, end / RIM))));
+      const way = targets[0] === around(place + reach) ? 'clockwise' : 'anticlockwise';
+      return {
+        pin,
+        marks,
+        where:
+          marks.length > 1 ? say`clockwise at ${marks[0]!} and anticlockwise at ${marks[1]!}` : say`${way} at ${marks}`,
+      };
     })
     .filter(({ marks }) => marks.length > 0);
   const [first, second] = swings;
@@ -101,25 +111,31 @@ export function stepOff(guide: Construction, { kind, title, opening, reach, from
     others.length > 1
       ? say` Do the same from ${series(others)}: ${total} new marks in all.`
       : second
-        ? say` Do the same from ${second.pin} to get ${list(second.marks)}.`
+        ? say` From ${second.pin}, cut it ${second.where}.`
         : [];
   guide.step(kind, {
     title,
     opening,
-    words: say`${opening.words} With the point on ${first.pin}, cut the rim with a short arc${
-      first.marks.length > 1 ? ' on each side,' : ''
-    } at ${list(first.marks)}.${repeat}${note}`,
+    words: say`${opening.words} With the point on ${first.pin}, swing a short arc to cut the rim
+      ${first.where}.${repeat} Each swing spans a chord of ${guide.length(opening.radius)}, which is one part in
+      ${RIM / reach} of the way round.${note}`,
   });
 }
+
+/** How far two gaps may differ after careful work by hand. */
+const SLACK_MM = 3;
 
 /** Ends a division: these evenly spaced marks must be one chord apart. */
 export function check(guide: Construction, places: number[], lettered = false) {
   const marks = places.map((place) => guide.mark(place));
   const [a, b] = [marks[0]!, marks[1]!];
-  const slack = { type: 'length' as const, text: guide.board.unit === 'cm' ? '0.2 cm' : '1/16 in' };
-  const gap = guide.length(chordOf(RIM / places.length));
+  const chord = chordOf(RIM / places.length);
+  const [gap, slack] = [
+    guide.length(chord),
+    guide.length(Math.min(fromMillimetres(SLACK_MM, guide.board), chord / 10)),
+  ];
   const which = lettered
-    ? say`Pencil the letters beside the ${places.length} main marks, clockwise from ${a} to ${marks.at(-1)!}${
+    ? say`The ${places.length} main marks have plain letters, clockwise from ${a} to ${marks.at(-1)!}${
         places.length > 8 ? ', skipping I' : ''
       }${places.length > 13 ? ' and O' : ''}.`
     : say`The ${places.length} marks ${series(marks, 4)} should be evenly spaced.`;

@@ -49,7 +49,8 @@ const byColor = (regions: Region[]) =>
     .sort((a, b) => luminance(b) - luminance(a))
     .map((color) => ({ color, names: regions.filter((region) => region.color === color).map(({ name }) => name) }));
 
-type PaintParts = Pick<ConstructionStep, 'kind' | 'title' | 'words' | 'coats'> & Partial<Pick<ConstructionStep, 'headline'>>;
+type PaintParts = Pick<ConstructionStep, 'kind' | 'title' | 'words' | 'coats'> &
+  Partial<Pick<ConstructionStep, 'headline'>>;
 
 /** Erasing, then one step a colour from light to dark, then the outlines. The ground coat is already on the board. */
 export function paintSteps(sign: Sign, board: Board, firstIndex: number): ConstructionStep[] {
@@ -61,7 +62,9 @@ export function paintSteps(sign: Sign, board: Board, firstIndex: number): Constr
   const slotsOf = (color: string) => SLOTS.filter((slot) => colors[slot] === color);
 
   const bare = fills.filter(({ color }) => color === ground).map(({ name }) => name);
-  const leaveBare: Words = bare.length ? say` The ${colorName(ground)} ground coat stays as it is in ${list(bare)}.` : [];
+  const leaveBare: Words = bare.length
+    ? say` The ${colorName(ground)} ground coat stays as it is in: ${bare.join('; ')}.`
+    : [];
   const parts: PaintParts[] = [
     {
       kind: 'erase',
@@ -78,7 +81,7 @@ export function paintSteps(sign: Sign, board: Board, firstIndex: number): Constr
     parts.push({
       kind: 'colour',
       title: `Paint the ${colorName(color)}`,
-      words: say`Paint in ${named(color)}: ${list(names)}. Fill only what the picture shows in this colour, and let it dry.`,
+      words: say`Paint in ${named(color)}: ${names.join('; ')}. Fill only what the picture shows in this colour, and let it dry.`,
       coats: { color, fills: painted, outlines: [] },
     });
   }
@@ -99,7 +102,12 @@ export function paintSteps(sign: Sign, board: Board, firstIndex: number): Constr
 
   if (parts.length === 1) {
     const words = say`The whole board stays ${named(ground)}. Touch up the ground coat where the pencil has marked it.`;
-    parts.push({ kind: 'colour', title: 'Touch up the ground', words, coats: { color: ground, fills: painted, outlines: [] } });
+    parts.push({
+      kind: 'colour',
+      title: 'Touch up the ground',
+      words,
+      coats: { color: ground, fills: painted, outlines: [] },
+    });
   }
   parts.at(-1)!.words.push(' Your sign is then finished.');
 

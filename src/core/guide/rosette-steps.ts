@@ -22,7 +22,7 @@ export function rosetteSteps(guide: Construction, layer: SignLayer) {
   type Petal = (typeof petals)[number];
 
   const introduce = ({ base, tip, place }: Petal) =>
-    say`One petal runs from ${rInner > 0 ? say`${base}, on the ${guide.length(rInner)} circle,` : say`the centre, ${base},`} out to ${locate(guide, tip, rOuter, place)}.`;
+    say`One petal runs from ${rInner > 0 ? say`its base ${base}, on the ${guide.length(rInner)} circle,` : say`the centre, ${base},`} out to ${locate(guide, tip, rOuter, place)}.`;
   const repeat = (fresh: Petal[]) => {
     const next = petals[(petals.indexOf(fresh[0]!) + 1) % petals.length]!;
     return say`Do the same for the petal on the ray to ${guide.mark(next.place)}, and so on round the board: ${tally(fresh, petals, 'petals')}.`;
@@ -71,12 +71,12 @@ export function rosetteSteps(guide: Construction, layer: SignLayer) {
         rInner > 0 ? say`, then out from the base ${base} to the same ray` : ''
       }`
     : say`swing from the base ${base} to the tip ${tip}`;
-  const pinsAreTips = tips.includes(pins[0]!) ? ' The compass stands on the tips of other petals.' : '';
+  const pinsAreTips = tips.includes(pins[0]!);
+  const hint = pinsAreTips ? '' : ' If the pencil misses the tip, the compass is standing on another petal’s mark.';
   guide.step('petalArcs', {
     title: 'Swing the petals',
     opening,
-    words: say`${pinned.length ? '' : say`${introduce(drawn[0])} `}${opening.words}${pinsAreTips} With the point on
-      ${pins[0]!}, ${sweep}. Draw the other side from ${pins[1]!}. ${repeat(drawn)} If the pencil misses the tip, the
-      compass is standing on another petal’s mark.`,
+    words: say`${pinned.length ? '' : say`${introduce(drawn[0])} `}${opening.words} With the point on
+      ${pins[0]!}${pinsAreTips ? ', another petal’s tip' : ''}, ${sweep}. Draw the other side from ${pins[1]!}. ${repeat(drawn)}${hint}`,
   });
 }

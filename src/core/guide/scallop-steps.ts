@@ -22,8 +22,16 @@ export function scallopSteps(guide: Construction, layer: SignLayer) {
   const ticked = guide.drawEach(places, (place) => {
     const turn = place / RIM;
     const tick = () =>
-      slate.line(slate.center, guide.mark(place), polar(Math.max(0, rCenter - TICK / 2), turn), polar(Math.min(1, rCenter + TICK / 2), turn));
-    pins.set(place, slate.pointAt(polar(rCenter, turn)) ?? slate.onCircle(name(), rCenter, turn, guide.rays.get(place) ?? tick()));
+      slate.line(
+        slate.center,
+        guide.mark(place),
+        polar(Math.max(0, rCenter - TICK / 2), turn),
+        polar(Math.min(1, rCenter + TICK / 2), turn),
+      );
+    pins.set(
+      place,
+      slate.pointAt(polar(rCenter, turn)) ?? slate.onCircle(name(), rCenter, turn, guide.rays.get(place) ?? tick()),
+    );
   });
   const [firstTick, ...otherTicks] = ticked;
   if (firstTick !== undefined) {

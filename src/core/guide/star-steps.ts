@@ -25,7 +25,14 @@ export function starSteps(guide: Construction, layer: SignLayer) {
   };
   const copies = places.map((place, i) => {
     const next = (i + 1) % places.length;
-    return { place, tip: tips[i]!, valley: valleys[i]!, valleyPlace: valleyPlaces[i]!, next: tips[next]!, nextPlace: places[next]! };
+    return {
+      place,
+      tip: tips[i]!,
+      valley: valleys[i]!,
+      valleyPlace: valleyPlaces[i]!,
+      next: tips[next]!,
+      nextPlace: places[next]!,
+    };
   });
   const fresh = guide.drawEach(copies, ({ place, tip, valley, next, nextPlace }) => {
     edge(tip, place / RIM, valley, 1);
@@ -35,9 +42,10 @@ export function starSteps(guide: Construction, layer: SignLayer) {
   if (!first) return;
   guide.step('edge', {
     title: 'Rule the star’s edges',
-    words: say`Rule from the tip ${locate(guide, first.tip, rOuter, first.place)}, to the valley
-      ${locate(guide, first.valley, rValley, first.valleyPlace)}. From there rule to the next tip,
-      ${locate(guide, first.next, rOuter, first.nextPlace)}. Carry on like this, tip to valley to tip:
+    words: say`Find the tip ${locate(guide, first.tip, rOuter, first.place)}, and the valley
+      ${locate(guide, first.valley, rValley, first.valleyPlace)}. Lay the straightedge through them and rule from one to
+      the other. Then rule from ${first.valley} to the next tip, ${locate(guide, first.next, rOuter, first.nextPlace)}. Carry
+      on round the board, tip to valley to tip:
       ${tally(fresh, copies, 'points')}.${dip ? ' Lift the pencil wherever an edge passes inside the inner circle.' : ''}`,
   });
 }

@@ -46,8 +46,7 @@ export type Words = (string | Point | { type: 'length'; text: string })[];
 
 /** Where the tool goes for the copy that the text spells out. */
 export type Tool =
-  | { type: 'compass'; pin: Vec; pencil: Vec; setOn: [Vec, Vec] | null }
-  | { type: 'straightedge'; from: Vec; to: Vec };
+  { type: 'compass'; pin: Vec; pencil: Vec; setOn: [Vec, Vec] | null } | { type: 'straightedge'; from: Vec; to: Vec };
 
 /** What is on the board once a paint step is done. */
 export interface Coats {
