@@ -9,10 +9,18 @@ import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CaptureStage } from '@/src/components/export/CaptureStage';
 import { Toasts } from '@/src/components/ui/Toasts';
+import { useLaunch } from '@/src/hooks/useLaunch';
 import { useTheme } from '@/src/hooks/useTheme';
 import { i18n } from './i18n';
 import { RootStack } from './RootStack';
+
+/** Its own component, so that what it watches does not redraw the app. */
+function Launch() {
+  useLaunch();
+  return null;
+}
 
 export function App() {
   const { variables } = useTheme();
@@ -26,11 +34,13 @@ export function App() {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
+        <CaptureStage />
         <I18nextProvider i18n={i18n}>
           <View style={variables} className="flex-1 bg-background">
             <Toasts>{(fontsLoaded || fontError) && <RootStack />}</Toasts>
           </View>
         </I18nextProvider>
+        <Launch />
         <StatusBar style="auto" />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { WIDE } from '@/constants/theme';
 import { TabBar } from '@/src/components/navigation/TabBar';
+import { AdSlot } from '@/src/components/settings/AdSlot';
 import type { TabRoutes } from '@/src/hooks/useRoutes';
 import { DesignsScreen } from './screens/DesignsScreen';
 import { GalleryScreen } from './screens/GalleryScreen';
@@ -11,12 +13,20 @@ import { SettingsScreen } from './screens/SettingsScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const FocusedAdSlot = () => useIsFocused() && <AdSlot />;
+
 export function HomeTabs() {
   const rail = useWindowDimensions().width >= WIDE;
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar {...props} rail={rail} />}
+      screenLayout={({ children }) => (
+        <>
+          {children}
+          <FocusedAdSlot />
+        </>
+      )}
     >
       <Tabs.Screen name="Designs" component={DesignsScreen} />
       <Tabs.Screen name="Gallery" component={GalleryScreen} />

@@ -29,7 +29,7 @@ export function RootStack() {
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Editor" component={EditorScreen} getId={byId} />
         <Stack.Screen name="PaintSetup" component={PaintSetupScreen} getId={byId} />
-        <Stack.Screen name="PaintSteps" component={PaintStepsScreen} getId={byId} />
+        <Stack.Screen name="PaintSteps" component={PaintStepsScreen} getId={byId} options={{ gestureEnabled: false }} />
         <Stack.Screen name="GalleryDetail" component={GalleryDetailScreen} />
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="RemedyEntry" component={RemedyEntryScreen} />

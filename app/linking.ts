@@ -4,6 +4,8 @@ import type { StackRoutes } from '@/src/hooks/useRoutes';
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [createURL('/'), 'barnstar://'],
+  // With no action a link replaces the stack, so an Editor with unsaved work gets to ask first.
+  getActionFromState: () => undefined,
   config: {
     // Home lies under any screen opened by link, so Back leads there.
     initialRouteName: 'Home',

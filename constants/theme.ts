@@ -20,12 +20,12 @@ export const THEMES = {
 
 export type Theme = (typeof THEMES)['light'];
 
-export const FONTS = {
-  body: 'AtkinsonHyperlegible_400Regular',
-  strong: 'AtkinsonHyperlegible_700Bold',
-  book: 'Alegreya_400Regular',
-  display: 'Alegreya_700Bold',
+/** A named point has one of these in both the guide's text and its drawing. Each reads well on `surface`. */
+export const POINT_COLORS = {
+  light: ['#1554B8', '#146C3A', '#8A2BA8', '#9A4A00', '#00697A', '#B0175F', '#54569B', '#5C6200'],
+  dark: ['#8CB8FF', '#72D69A', '#DDA2F5', '#FFB866', '#66D5E3', '#FF9CC7', '#B9BBF2', '#D0D76A'],
 };
 
 /** From this width, tabs become a side rail and screens use two columns. */
 export const WIDE = 768;
+export const RAIL = 97;

@@ -1,3 +1,3 @@
-import { Page } from '@/src/components/ui/Page';
+import { About } from '@/src/components/settings/About';
 
-export const AboutScreen = () => <Page title="About" />;
+export const AboutScreen = () => <About />;

@@ -1,3 +1,4 @@
-import { Page } from '@/src/components/ui/Page';
+import { Article } from '@/src/components/reading/Article';
+import type { ScreenProps } from '@/src/hooks/useRoutes';
 
-export const ArticleScreen = () => <Page title="Article" />;
+export const ArticleScreen = ({ route }: ScreenProps<'Article'>) => <Article {...route.params} />;

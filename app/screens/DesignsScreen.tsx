@@ -1,3 +1,3 @@
-import { Page } from '@/src/components/ui/Page';
+import { MyDesigns } from '@/src/components/designs/MyDesigns';
 
-export const DesignsScreen = () => <Page title="Designs" />;
+export const DesignsScreen = () => <MyDesigns />;

@@ -1,3 +1,4 @@
-import { Page } from '@/src/components/ui/Page';
+import { Editor } from '@/src/components/editor/Editor';
+import type { ScreenProps } from '@/src/hooks/useRoutes';
 
-export const EditorScreen = () => <Page title="Editor" />;
+export const EditorScreen = ({ route }: ScreenProps<'Editor'>) => <Editor {...route.params} />;

@@ -1,3 +1,4 @@
-import { Page } from '@/src/components/ui/Page';
+import { GalleryDetail } from '@/src/components/gallery/GalleryDetail';
+import type { ScreenProps } from '@/src/hooks/useRoutes';
 
-export const GalleryDetailScreen = () => <Page title="GalleryDetail" />;
+export const GalleryDetailScreen = ({ route }: ScreenProps<'GalleryDetail'>) => <GalleryDetail {...route.params} />;

@@ -1,3 +1,3 @@
-import { Page } from '@/src/components/ui/Page';
+import { GalleryGrid } from '@/src/components/gallery/GalleryGrid';
 
-export const GalleryScreen = () => <Page title="Gallery" />;
+export const GalleryScreen = () => <GalleryGrid />;

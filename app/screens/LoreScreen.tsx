@@ -1,3 +1,3 @@
-import { Page } from '@/src/components/ui/Page';
+import { LoreList } from '@/src/components/reading/LoreList';
 
-export const LoreScreen = () => <Page title="Lore" />;
+export const LoreScreen = () => <LoreList />;

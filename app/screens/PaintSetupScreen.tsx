@@ -1,3 +1,4 @@
-import { Page } from '@/src/components/ui/Page';
+import { PaintSetup } from '@/src/components/paint/PaintSetup';
+import type { ScreenProps } from '@/src/hooks/useRoutes';
 
-export const PaintSetupScreen = () => <Page title="PaintSetup" />;
+export const PaintSetupScreen = ({ route }: ScreenProps<'PaintSetup'>) => <PaintSetup {...route.params} />;

@@ -1,3 +1,4 @@
-import { Page } from '@/src/components/ui/Page';
+import { PaintSteps } from '@/src/components/paint/PaintSteps';
+import type { ScreenProps } from '@/src/hooks/useRoutes';
 
-export const PaintStepsScreen = () => <Page title="PaintSteps" />;
+export const PaintStepsScreen = ({ route }: ScreenProps<'PaintSteps'>) => <PaintSteps {...route.params} />;

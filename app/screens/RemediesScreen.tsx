@@ -1,3 +1,3 @@
-import { Page } from '@/src/components/ui/Page';
+import { RemedyList } from '@/src/components/reading/RemedyList';
 
-export const RemediesScreen = () => <Page title="Remedies" />;
+export const RemediesScreen = () => <RemedyList />;

@@ -1,3 +1,4 @@
-import { Page } from '@/src/components/ui/Page';
+import { RemedyEntry } from '@/src/components/reading/RemedyEntry';
+import type { ScreenProps } from '@/src/hooks/useRoutes';
 
-export const RemedyEntryScreen = () => <Page title="RemedyEntry" />;
+export const RemedyEntryScreen = ({ route }: ScreenProps<'RemedyEntry'>) => <RemedyEntry {...route.params} />;

@@ -1,3 +1,3 @@
-import { Page } from '@/src/components/ui/Page';
+import { Settings } from '@/src/components/settings/Settings';
 
-export const SettingsScreen = () => <Page title="Settings" />;
+export const SettingsScreen = () => <Settings />;

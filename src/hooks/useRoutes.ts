@@ -1,5 +1,5 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import type { StackNavigationProp } from '@react-navigation/stack';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
 export type TabRoutes = {
   Designs: undefined;
@@ -12,8 +12,8 @@ export type TabRoutes = {
 /** Parameters are strings, as they arrive from links. */
 export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
-  /** With nothing saved under `id`, the design starts from `symmetry`, or as a copy of the gallery's `copyOf`. */
-  Editor: { id: string; symmetry?: string; copyOf?: string };
+  /** With nothing saved under `id`, the design starts from `symmetry`. */
+  Editor: { id: string; symmetry?: string };
   PaintSetup: { id: string };
   PaintSteps: { id: string };
   GalleryDetail: { id: string };
@@ -22,5 +22,7 @@ export type StackRoutes = {
   About: undefined;
   NotFound: undefined;
 };
+
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
 
 export const useRoutes = () => useNavigation<StackNavigationProp<StackRoutes>>();

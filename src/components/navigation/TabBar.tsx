@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { RAIL } from '@/constants/theme';
 import { Icon, type IconName } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 import type { TabRoutes } from '@/src/hooks/useRoutes';
@@ -24,7 +25,12 @@ export function TabBar({ state, navigation, insets, rail }: TabBarProps) {
     <View
       role="tablist"
       className={`border-border bg-surface ${rail ? 'border-r' : 'flex-row border-t'}`}
-      style={{ paddingTop: rail ? insets.top + 8 : 0, paddingBottom: insets.bottom, paddingLeft: insets.left }}
+      style={{
+        width: rail ? RAIL + insets.left : undefined,
+        paddingTop: rail ? insets.top + 8 : 0,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+      }}
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
@@ -37,7 +43,7 @@ export function TabBar({ state, navigation, insets, rail }: TabBarProps) {
             aria-label={t(`tabs.${name}`)}
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
-            className={`items-center justify-center active:opacity-60 ${rail ? 'w-24 py-3' : 'flex-1 py-1.5'}`}
+            className={`items-center justify-center active:opacity-60 ${rail ? 'py-3' : 'flex-1 py-1.5'}`}
           >
             <View className={`rounded-full px-4 py-1 ${selected ? 'bg-primary/15' : 'bg-surface'}`}>
               <Icon name={ICONS[name]} tone={tone} />

@@ -1,42 +1,51 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { colorsOf, type Colors } from '@/src/core/design/palettes';
+import { colorsOf, type Colors, type Slot } from '@/src/core/design/palettes';
 import type { Sign } from '@/src/core/design/schema';
 import { figureOf, STROKE_WIDTH, type LayerFigure } from '@/src/core/figure/figure';
 import { VIEW_BOX } from '@/src/core/figure/path';
+import { Line } from './Line';
 
-const LayerPaths = memo(function LayerPaths({ figure, colors }: { figure: LayerFigure; colors: Colors }) {
+/** A sign that is only partly painted: which slots are on the board, and the pencil that marks the rest. */
+export interface Unfinished {
+  fills: Slot[];
+  outlines: Slot[];
+  pencil: { color: string; width: number };
+}
+
+interface LayerPathsProps {
+  figure: LayerFigure;
+  colors: Colors;
+  unfinished?: Unfinished;
+}
+
+const LayerPaths = memo(function LayerPaths({ figure, colors, unfinished }: LayerPathsProps) {
+  const outline = figure.shapes.find(({ part }) => part === 'outline');
   return (
     <G>
-      {figure.shapes.map(({ part, slot, d }) =>
-        part === 'outline' ? (
-          <Path
-            key={part}
-            d={d}
-            fill="none"
-            stroke={colors[slot]}
-            strokeWidth={STROKE_WIDTH}
-            strokeLinejoin="round"
-            strokeLinecap="round"
-          />
-        ) : (
-          <Path key={part} d={d} fill={colors[slot]} />
-        ),
+      {figure.shapes
+        .filter((shape) => shape !== outline)
+        .map(({ part, slot, d }) => (
+          <Path key={part} d={d} fill={colors[unfinished?.fills.includes(slot) === false ? 0 : slot]} />
+        ))}
+      {unfinished && <Line d={figure.edges} {...unfinished.pencil} />}
+      {outline && unfinished?.outlines.includes(outline.slot) !== false && (
+        <Line d={outline.d} color={colors[outline.slot]} width={STROKE_WIDTH} />
       )}
     </G>
   );
 });
 
 /** The board and its layers, for use inside an Svg. Only layers that changed are drawn again. */
-export function SignPaths({ sign }: { sign: Sign }) {
+export function SignPaths({ sign, unfinished }: { sign: Sign; unfinished?: Unfinished }) {
   const colors = colorsOf(sign);
   const { boardRadius, layers } = figureOf(sign);
   return (
     <>
       <Circle r={boardRadius} fill={colors[0]} />
       {layers.map((figure, i) => (
-        <LayerPaths key={i} figure={figure} colors={colors} />
+        <LayerPaths key={i} figure={figure} colors={colors} unfinished={unfinished} />
       ))}
     </>
   );
@@ -50,10 +59,14 @@ interface SignPictureProps {
   testID?: string;
 }
 
+/** The thin ring keeps the edge of a cream or black board in sight on a screen of the same shade. */
+export const RING = 'rounded-full border border-secondary/40';
+
 export const SignPicture = memo(function SignPicture({ sign, size, label, testID }: SignPictureProps) {
+  const inside = Math.max(0, size - 2);
   return (
-    <View testID={testID} role="img" accessible={!!label} aria-label={label} aria-hidden={!label}>
-      <Svg width={size} height={size} viewBox={VIEW_BOX}>
+    <View testID={testID} role="img" accessible={!!label} aria-label={label} aria-hidden={!label} className={RING}>
+      <Svg width={inside} height={inside} viewBox={VIEW_BOX}>
         <SignPaths sign={sign} />
       </Svg>
     </View>

@@ -7,16 +7,18 @@ interface RowProps extends Omit<PressableProps, 'children'> {
   detail?: string;
   /** What the round badge holds: an icon, or a number. */
   badge: IconName | number;
+  current?: boolean;
 }
 
-export function Row({ title, detail, badge, disabled, className = '', ...rest }: RowProps) {
+export function Row({ title, detail, badge, current, disabled, className = '', ...rest }: RowProps) {
   return (
     <Pressable
       role="button"
       aria-label={title}
       accessibilityHint={detail}
+      accessibilityState={{ selected: current }}
       disabled={disabled}
-      className={`flex-row items-center gap-3 rounded-xl border border-border bg-surface p-3 active:bg-background ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center gap-3 rounded-xl border bg-surface p-3 active:bg-background ${current ? 'border-primary' : 'border-border'} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     >
       <View className="h-11 w-11 items-center justify-center rounded-full bg-primary/10">

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/src/hooks/useTheme';
@@ -17,44 +17,99 @@ interface SheetProps {
   onHidden?: () => void;
   /** Controls beside the title. */
   actions?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scrolls?: boolean;
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, icon, onClose, onHidden, actions, children }: SheetProps) {
+const TIMING = {
+  animationInTiming: 200,
+  animationOutTiming: 150,
+  backdropTransitionInTiming: 200,
+  backdropTransitionOutTiming: 1,
+};
+
+function SheetContent({ title, icon, onClose, actions, scrolls = true, children }: SheetProps) {
   const { t } = useTranslation();
+  return (
+    <>
+      <View className="min-h-14 flex-row items-center gap-1 pl-4 pr-2">
+        <Icon name={icon} />
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1 pl-1"
+        >
+          {title}
+        </Text>
+        {actions}
+        <IconButton icon="close" tone="secondary" label={t('common.close')} onPress={onClose} />
+      </View>
+      {scrolls ? (
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </>
+  );
+}
+
+/** Rises over the whole screen. */
+export function Sheet(props: SheetProps) {
   const { variables } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // The second half of a double tap lands on the backdrop, and must not close what the first half opened.
+  const settled = useRef(false);
+  const dismiss = () => settled.current && props.onClose();
   return (
     <Modal
-      isVisible={visible}
-      aria-label={title}
-      avoidKeyboard
-      animationInTiming={200}
-      animationOutTiming={150}
+      {...TIMING}
+      isVisible={props.visible}
+      aria-label={props.title}
       backdropOpacity={0.45}
-      backdropTransitionOutTiming={1}
-      customBackdrop={<Pressable accessible={false} tabIndex={-1} className="flex-1 bg-black" onPress={onClose} />}
-      onBackButtonPress={onClose}
-      onModalHide={onHidden}
-      style={{ justifyContent: 'flex-end', margin: 0 }}
+      customBackdrop={<Pressable accessible={false} tabIndex={-1} className="flex-1 bg-black" onPress={dismiss} />}
+      onBackButtonPress={props.onClose}
+      onModalWillShow={() => (settled.current = false)}
+      onModalShow={() => (settled.current = true)}
+      onModalHide={props.onHidden}
+      style={{ justifyContent: 'flex-end', margin: 0, marginTop: top + 32 }}
     >
-      <View style={variables} className="max-h-[88%] w-full max-w-xl shrink self-center">
-        <View
-          className="shrink rounded-t-2xl border border-b-0 border-border bg-background"
-          style={{ paddingBottom: bottom }}
-        >
-          <View className="min-h-14 flex-row items-center gap-1 pl-4 pr-2">
-            <Icon name={icon} />
-            <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} className="flex-1 pl-1">
-              {title}
-            </Text>
-            {actions}
-            <IconButton icon="close" tone="secondary" label={t('common.close')} onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top + 32} style={{ flexShrink: 1 }}>
+        <View style={variables} className="w-full max-w-xl shrink self-center">
+          <View
+            className="shrink rounded-t-2xl border border-b-0 border-border bg-background"
+            style={{ paddingBottom: bottom }}
+          >
+            <SheetContent {...props} />
           </View>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
-            {children}
-          </ScrollView>
         </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** Fills its parent view only, and leaves the rest of the screen in use. */
+export function DockedSheet(props: SheetProps) {
+  return (
+    <Modal
+      {...TIMING}
+      isVisible={props.visible}
+      coverScreen={false}
+      hasBackdrop={false}
+      onBackButtonPress={props.onClose}
+      style={{ margin: 0 }}
+    >
+      <View
+        role="dialog"
+        aria-label={props.title}
+        className="flex-1 rounded-t-2xl border border-b-0 border-border bg-background"
+      >
+        <SheetContent {...props} />
       </View>
     </Modal>
   );

@@ -8,7 +8,9 @@ const VARIANTS = {
   small: 'font-body text-sm',
   label: 'font-strong text-sm',
   tiny: 'font-strong text-xs',
+  fine: 'font-body text-xs',
   book: 'font-book text-[19px] leading-[28px]',
+  step: 'font-body text-[17px] leading-[24px]',
   figure: 'font-strong text-[32px] leading-[38px]',
 };
 

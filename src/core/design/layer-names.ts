@@ -3,7 +3,8 @@ import type { SignLayer } from './schema';
 const KINDS = { disc: 'Disc', ring: 'Ring', scallop: 'Scallops', rosette: 'Rosette', star: 'Star' };
 const MOTIFS = { bird: 'Birds', tulip: 'Tulips', heart: 'Hearts', leaf: 'Leaves' };
 
-const kindName = ({ kind, motifKind }: SignLayer) => (kind === 'motif' ? MOTIFS[motifKind ?? 'tulip'] : KINDS[kind]);
+export const kindName = ({ kind, motifKind }: SignLayer) =>
+  kind === 'motif' ? MOTIFS[motifKind ?? 'tulip'] : KINDS[kind];
 
 /** What the editor and the guide both call a layer: "Star", or "Star 2" counting from the bottom where there are several. */
 export function layerName(layer: SignLayer, layers: SignLayer[]): string {

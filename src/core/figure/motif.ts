@@ -1,13 +1,13 @@
-import type { SignLayer } from '../design/schema';
+import type { MotifKind, SignLayer } from '../design/schema';
 import { motifMeasures } from './measures';
-import { MOTIF_ART } from './motif-art';
+import { MOTIF_ART, type MotifArt } from './motif-art';
 import type { Outlines } from './outlines';
 import { repeated, type Path } from './path';
 import { range, type Vec } from './plane';
 
 /** Motif art as a path in a box of this side, centred `rCenter` above the board's centre. */
-function placed(art: string, rCenter: number, side: number): Path {
-  return (art.match(/[MLCZ][^MLCZ]*/g) ?? []).map((command) => {
+export function motifPath(kind: MotifKind, part: keyof MotifArt, rCenter: number, side: number): Path {
+  return (MOTIF_ART[kind][part].match(/[MLCZ][^MLCZ]*/g) ?? []).map((command) => {
     const numbers = (command.match(/-?[\d.]+/g) ?? []).map((value) => (Number(value) / 100 - 0.5) * side);
     const points = range(numbers.length / 2).map((i): Vec => [numbers[2 * i]!, numbers[2 * i + 1]! - rCenter]);
     return { op: command[0] as 'M' | 'L' | 'C' | 'Z', points };
@@ -16,8 +16,8 @@ function placed(art: string, rCenter: number, side: number): Path {
 
 export function motifOutlines(layer: SignLayer, turns: number[]): Outlines {
   const { rCenter, side } = motifMeasures(layer);
-  const art = MOTIF_ART[layer.motifKind ?? 'tulip'];
-  const fill = repeated(placed(art.body, rCenter, side), turns);
-  const accent = layer.accentSlot === null ? '' : repeated(placed(art.details, rCenter, side), turns);
+  const kind = layer.motifKind ?? 'tulip';
+  const fill = repeated(motifPath(kind, 'body', rCenter, side), turns);
+  const accent = layer.accentSlot === null ? '' : repeated(motifPath(kind, 'details', rCenter, side), turns);
   return { fill, accent, outline: fill + accent };
 }

@@ -52,7 +52,6 @@ export function adviceFor(sign: Sign, board: Board, steps: ConstructionStep[]) {
     firstOpening: lengthText(1, board),
     widestOpening: formatLength(widest, board.unit),
     needsBeam: widest > onBoard(fromMillimetres(LIMITS.hingedCompass, board), board),
-    straightedge: lengthText(2, board),
     tooFine: paintedLayers(sign)
       .filter(tooFine)
       .map((layer) => layerName(layer, sign.layers)),

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-export const UNITS_OF_LENGTH = ['cm', 'in'] as const;
-export const unitSchema = z.enum(UNITS_OF_LENGTH);
+export const unitSchema = z.enum(['cm', 'in']);
 export type Unit = z.infer<typeof unitSchema>;
+export const UNIT_CHOICES = unitSchema.options.map((value) => ({ value, label: value }));
 
 /** A real board. */
 export interface Board {
@@ -19,6 +19,10 @@ export type RealLength = number & { readonly brand: 'RealLength' };
 export const onBoard = (fraction: number, board: Board) => ((fraction * board.diameter) / 2) as RealLength;
 
 export const fromMillimetres = (mm: number, board: Board) => mm / MM_PER_UNIT[board.unit] / onBoard(1, board);
+
+/** A board's diameter in the other unit, to a hundredth. */
+export const inUnit = (board: Board, unit: Unit) =>
+  Math.round((100 * board.diameter * MM_PER_UNIT[board.unit]) / MM_PER_UNIT[unit]) / 100;
 
 /** To the nearest millimetre, or sixteenth of an inch in lowest terms, and never zero. */
 export function formatLength(length: RealLength, unit: Unit): string {

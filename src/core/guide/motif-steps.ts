@@ -46,7 +46,8 @@ export function motifSteps(guide: Construction, layer: SignLayer) {
     });
   }
 
-  for (const place of places) slate.box({ type: 'motif', motif, turn: place / RIM, rCenter, side });
+  for (const place of places)
+    slate.box({ type: 'motif', motif, turn: place / RIM, rCenter, side, detailed: layer.accentSlot !== null });
   const [centre, ...rest] = [...centres.values()];
   guide.step('motifTrace', {
     title: `Trace the ${motif}`,

@@ -1,4 +1,4 @@
-import { colorName, luminance } from '../design/color-names';
+import { colorName, luminance } from '../design/color';
 import { layerName } from '../design/layer-names';
 import { colorsOf, SLOTS, type Slot } from '../design/palettes';
 import type { Sign, SignLayer } from '../design/schema';

@@ -105,3 +105,5 @@ export const STEP_REFERENCES = {
 export type PencilKind = keyof typeof STEP_REFERENCES;
 export type Reference = (typeof STEP_REFERENCES)[PencilKind]['tag'];
 export type Supporting = (typeof STEP_REFERENCES)[PencilKind]['supporting'][number];
+
+export const isPencilKind = (kind: string): kind is PencilKind => kind in STEP_REFERENCES;

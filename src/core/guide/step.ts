@@ -36,6 +36,8 @@ export interface MotifBox {
   turn: number;
   rCenter: number;
   side: number;
+  /** Whether its inner details are traced too. */
+  detailed: boolean;
 }
 
 export type Stroke = ArcStroke | LineStroke;

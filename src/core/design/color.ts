@@ -11,7 +11,9 @@ export function luminance(hex: string): number {
 }
 
 /** Hue from 0 to 360; saturation and lightness from 0 to 1. */
-export function toHsl(hex: string) {
+export type Hsl = Record<'hue' | 'saturation' | 'lightness', number>;
+
+export function toHsl(hex: string): Hsl & { chroma: number } {
   const [red, green, blue] = channelsOf(hex);
   const [high, low] = [Math.max(red, green, blue), Math.min(red, green, blue)];
   const [chroma, lightness] = [high - low, (high + low) / 2];
@@ -48,4 +50,22 @@ export function colorName(hex: string): string {
   if (family === 'yellow' && lightness < 0.36) return 'olive';
   if ((family === 'red' || family === 'magenta') && lightness > 0.66) return 'pink';
   return shade + family;
+}
+
+export function fromHsl({ hue, saturation, lightness }: Hsl): string {
+  const swing = saturation * Math.min(lightness, 1 - lightness);
+  const channel = (start: number) => {
+    const twelfths = (start + hue / 30) % 12;
+    const value = lightness - swing * Math.max(-1, Math.min(twelfths - 3, 9 - twelfths, 1));
+    return Math.round(value * 255)
+      .toString(16)
+      .padStart(2, '0');
+  };
+  return `#${channel(0)}${channel(8)}${channel(4)}`.toUpperCase();
+}
+
+/** #RRGGBB from six hex digits in either case, with or without the # and stray spaces. Null for anything else. */
+export function parseHex(typed: string): string | null {
+  const digits = /^#?([0-9a-f]{6})$/i.exec(typed.replace(/\s/g, ''))?.[1];
+  return digits ? `#${digits.toUpperCase()}` : null;
 }

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Missing } from '@/src/components/ui/Missing';
+import { Page } from '@/src/components/ui/Page';
+import { Pending } from '@/src/components/ui/Pending';
+import type { Loaded } from '@/src/hooks/useLoaded';
+
+type Refused = { refusal: 'missing' | 'unreadable' | 'newer' | 'symmetry' };
+
+interface DesignGateProps<T> {
+  loader: readonly [Loaded<T | Refused>, () => void];
+  children: (value: T) => ReactNode;
+}
+
+/** Shows a screen once its design has been read, and says why when it cannot be. */
+export function DesignGate<T extends object>({ loader: [loaded, reload], children }: DesignGateProps<T>) {
+  const { t } = useTranslation();
+  if (loaded.status !== 'ready') {
+    return (
+      <Page title={t('common.appName')}>
+        <Pending failed={loaded.status === 'failed'} onRetry={reload} />
+      </Page>
+    );
+  }
+  const { value } = loaded;
+  if (!('refusal' in value)) return children(value);
+  return <Missing title={t(`records.${value.refusal}`)} hint={t(`records.${value.refusal}Hint`)} />;
+}

@@ -1,0 +1,62 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import { RING, SignPicture } from '@/src/components/sign/SignPicture';
+import { Icon } from '@/src/components/ui/Icon';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Tile } from '@/src/components/ui/Tile';
+import type { Design } from '@/src/core/design/schema';
+import { useRoutes } from '@/src/hooks/useRoutes';
+import { thumbnailUri } from '@/src/services/images/thumbnails';
+import type { ListedDesign } from '@/src/services/storage/designs';
+import { dataOf } from '@/src/services/storage/records';
+
+function Thumbnail({ design, size }: { design: Design; size: number }) {
+  const [broken, setBroken] = useState<string | null>(null);
+  const uri = thumbnailUri(design);
+  if (!uri || uri === broken) return <SignPicture sign={design} size={size} />;
+  return (
+    <View className={RING}>
+      <Image
+        testID="thumbnail"
+        source={{ uri }}
+        style={{ width: size - 2, height: size - 2 }}
+        onError={() => setBroken(uri)}
+      />
+    </View>
+  );
+}
+
+interface DesignTileProps {
+  listed: ListedDesign;
+  size: number;
+  onMenu: (listed: ListedDesign) => void;
+}
+
+export const DesignTile = memo(function DesignTile({ listed, size, onMenu }: DesignTileProps) {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const record = listed.read();
+  const design = dataOf(record);
+  const name = design?.name ?? t(record.status === 'newer' ? 'records.newer' : 'designs.unreadable');
+  const openMenu = () => onMenu(listed);
+  return (
+    <Tile
+      title={name}
+      accessibilityHint={t('designs.openHint')}
+      onPress={design ? () => routes.navigate('Editor', { id: listed.id }) : openMenu}
+      onLongPress={openMenu}
+      corner={
+        <IconButton icon="ellipsis-vertical" tone="secondary" label={t('designs.more', { name })} onPress={openMenu} />
+      }
+    >
+      {design ? (
+        <Thumbnail design={design} size={size} />
+      ) : (
+        <View className="items-center justify-center" style={{ height: size }}>
+          <Icon name="alert-circle-outline" size={56} />
+        </View>
+      )}
+    </Tile>
+  );
+});

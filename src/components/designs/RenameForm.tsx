@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/src/components/ui/Button';
+import { Field } from '@/src/components/ui/Field';
+import { nameSchema } from '@/src/core/design/schema';
+
+export function RenameForm({ name, onRename }: { name: string; onRename: (name: string) => void }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(name);
+  const { data, error } = nameSchema.safeParse(text);
+  const submit = () => data !== undefined && onRename(data);
+  return (
+    <>
+      <Field
+        autoFocus
+        selectTextOnFocus
+        label={t('designs.name')}
+        value={text}
+        error={error?.issues[0]?.message}
+        returnKeyType="done"
+        onChangeText={setText}
+        onSubmitEditing={submit}
+      />
+      <Button look="filled" label={t('designs.rename')} disabled={!!error} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { memo, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { SignPicture } from '@/src/components/sign/SignPicture';
+import { Square } from '@/src/components/ui/Square';
+import { Text } from '@/src/components/ui/Text';
+import { useEditName } from '@/src/hooks/useEditName';
+import { useEditor, useShown, useTravel, type Travel } from '@/src/hooks/useEditor';
+import { useFingerTaps } from '@/src/hooks/useFingerTaps';
+
+const SHOWN_FOR_MS = 2500;
+
+function LiveSign({ size }: { size: number }) {
+  const { t } = useTranslation();
+  const design = useShown();
+  const label = t('editor.canvas', { name: design.name, symmetry: design.symmetry });
+  return <SignPicture testID="sign-canvas" sign={design} size={size} label={label} />;
+}
+
+/** Shows and speaks what was just undone or redone. */
+function TravelLine() {
+  const { t } = useTranslation();
+  const nameOf = useEditName();
+  const travel = useTravel();
+  const [expired, setExpired] = useState<Travel | null>(null);
+
+  const describe = ({ from, to }: Travel) => {
+    if (to.index === from.index - 1) return t('editor.undid', { step: nameOf(from.entries, from.index) });
+    return t(to.index === from.index + 1 ? 'editor.redid' : 'editor.jumped', { step: nameOf(to.entries, to.index) });
+  };
+  const line = travel && travel !== expired ? describe(travel) : null;
+
+  useEffect(() => {
+    if (!line) return undefined;
+    AccessibilityInfo.announceForAccessibility(line);
+    const timer = setTimeout(() => setExpired(travel), SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [line, travel]);
+
+  return (
+    <View role="status" className="pointer-events-none absolute inset-x-4 bottom-2 items-center">
+      {line && (
+        <View className="rounded-full bg-text px-4 py-1.5">
+          <Text variant="label" tone="surface">
+            {line}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The sign, live. Two fingers tap to undo, and three to redo. */
+export const Canvas = memo(function Canvas() {
+  const editor = useEditor();
+  const taps = useFingerTaps((fingers) => {
+    if (fingers === 2) editor.undo();
+    if (fingers === 3) editor.redo();
+  });
+  return (
+    <View collapsable={false} className="flex-1 web:touch-none" {...taps}>
+      <Square margin={8} className="flex-1">
+        {(size) => <LiveSign size={size} />}
+      </Square>
+      <TravelLine />
+    </View>
+  );
+});

@@ -1,0 +1,105 @@
+import { Provider } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
+import { DesignGate } from '@/src/components/designs/DesignGate';
+import { ProtectedNotice } from '@/src/components/designs/ProtectedNotice';
+import { Icon } from '@/src/components/ui/Icon';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Notice } from '@/src/components/ui/Notice';
+import { Page } from '@/src/components/ui/Page';
+import { Text } from '@/src/components/ui/Text';
+import { createEditorStore, useEditor, useOpenSheet, usePresent } from '@/src/hooks/useEditor';
+import { useOpening, useSaving, type Opened, type Saving } from '@/src/hooks/useSaving';
+import { useSplit } from '@/src/hooks/useSplit';
+import { keys } from '@/src/services/storage/records';
+import { Canvas } from './Canvas';
+import { EditorSheets } from './EditorSheets';
+import { LayerList } from './LayerList';
+import { SaveBar } from './SaveBar';
+import { Toolbar } from './Toolbar';
+
+function Title({ saving }: { saving: Saving }) {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const { name } = usePresent();
+  const status = t(saving.unsaved ? 'editor.unsaved' : saving.stored ? 'editor.saved' : 'editor.neverSaved');
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t('editor.renameHint')} ${name}, ${status}`}
+      onPress={() => editor.openSheet('rename')}
+      className="min-h-11 flex-1 justify-center active:opacity-60"
+    >
+      <View className="flex-row items-center gap-2">
+        <Text variant="heading" tone="primary" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
+          {name}
+        </Text>
+        <Icon name="pencil" size={15} tone="secondary" />
+      </View>
+      <Text testID="save-status" variant="tiny" tone="secondary" maxFontSizeMultiplier={1.4}>
+        {status}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** The tools and layers, which an open sheet covers. */
+function Panel({ saving }: { saving: Saving }) {
+  const covered = useOpenSheet() !== null;
+  return (
+    <View aria-hidden={covered} className={`flex-1 ${covered ? 'web:invisible' : ''}`}>
+      <Toolbar />
+      <LayerList />
+      <SaveBar saving={saving} />
+    </View>
+  );
+}
+
+function Workbench({ opened }: { opened: Opened }) {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const saving = useSaving(opened);
+  const split = useSplit();
+  const { height } = useWindowDimensions();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Page
+        title={<Title saving={saving} />}
+        actions={
+          <IconButton icon="time-outline" label={t('editor.history')} onPress={() => editor.openSheet('history')} />
+        }
+      >
+        <View className="px-3">
+          {saving.failure && <Notice text={t(`editor.failure.${saving.failure}`)} />}
+          <ProtectedNotice record={opened.draft} storageKey={keys.draft(opened.design.id)} what="draft" />
+        </View>
+        <View className={`flex-1 ${split ? 'flex-row' : ''}`}>
+          <Canvas />
+          <View
+            className={`overflow-hidden ${split ? 'w-[390px]' : 'shrink'}`}
+            style={split ? undefined : { height: height * 0.49 }}
+          >
+            <Panel saving={saving} />
+            <EditorSheets />
+          </View>
+        </View>
+      </Page>
+    </KeyboardAvoidingView>
+  );
+}
+
+function EditorStore({ opened }: { opened: Opened }) {
+  const [store] = useState(() => createEditorStore(opened.design));
+  return (
+    <Provider store={store}>
+      <Workbench opened={opened} />
+    </Provider>
+  );
+}
+
+export function Editor({ id, symmetry }: { id: string; symmetry?: string }) {
+  return (
+    <DesignGate<Opened> loader={useOpening(id, symmetry)}>{(opened) => <EditorStore opened={opened} />}</DesignGate>
+  );
+}

@@ -1,0 +1,117 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RenameForm } from '@/src/components/designs/RenameForm';
+import { SymmetryPicker } from '@/src/components/designs/SymmetryPicker';
+import { ExportOptions } from '@/src/components/export/ExportOptions';
+import { SignChoices } from '@/src/components/sign/SignChoices';
+import type { IconName } from '@/src/components/ui/Icon';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Notice } from '@/src/components/ui/Notice';
+import { DockedSheet } from '@/src/components/ui/Sheet';
+import { POLYGON_ARTICLE } from '@/src/core/content/lore';
+import { newId } from '@/src/core/design/ids';
+import { layerName } from '@/src/core/design/layer-names';
+import { newLayer } from '@/src/core/design/new-design';
+import { LAYER_KINDS, MAX_LAYERS } from '@/src/core/design/schema';
+import { useEditor, useOpenSheet, usePresent, useSelected, type EditorSheet } from '@/src/hooks/useEditor';
+import { useRoutes } from '@/src/hooks/useRoutes';
+import { HistoryList } from './HistoryList';
+import { LayerFields } from './LayerFields';
+import { PaletteFields } from './PaletteFields';
+import { UndoButtons } from './UndoButtons';
+
+function AddLayer() {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const design = usePresent();
+  const open = useOpenSheet() === 'add';
+  const full = design.layers.length >= MAX_LAYERS;
+  const options = useMemo(
+    () =>
+      LAYER_KINDS.map((kind) => ({
+        value: kind,
+        label: t(`kinds.${kind}`),
+        sign: { ...design, layers: [newLayer(kind, kind, design)] },
+      })),
+    [design, t],
+  );
+  return (
+    <>
+      {full && <Notice text={t('editor.full', { max: MAX_LAYERS })} />}
+      <SignChoices
+        options={options}
+        disabled={full}
+        onChoose={(kind) => {
+          // A second tap can land while the sheet is sliding away.
+          if (open) editor.commit({ type: 'add', id: newId(), kind });
+          editor.closeSheet();
+        }}
+      />
+    </>
+  );
+}
+
+interface PanelSheetProps {
+  name: EditorSheet;
+  title: string;
+  icon: IconName;
+  children: ReactNode;
+}
+
+function PanelSheet({ name, ...rest }: PanelSheetProps) {
+  const editor = useEditor();
+  const visible = useOpenSheet() === name;
+  const actions = name !== 'export' && <UndoButtons as={IconButton} />;
+  return (
+    <DockedSheet
+      visible={visible}
+      scrolls={name !== 'history'}
+      actions={actions}
+      onClose={editor.closeSheet}
+      {...rest}
+    />
+  );
+}
+
+/** The sheets cover only the panel, so the canvas stays in view and in reach. */
+export const EditorSheets = memo(function EditorSheets() {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const editor = useEditor();
+  const design = usePresent();
+  const selected = useSelected();
+  const layer = design.layers.find(({ id }) => id === selected);
+  return (
+    <>
+      <PanelSheet name="add" title={t('editor.addLayer')} icon="add-circle">
+        <AddLayer />
+      </PanelSheet>
+      <PanelSheet name="layer" title={layer ? layerName(layer, design.layers) : ''} icon="layers">
+        {layer && <LayerFields design={design} layer={layer} />}
+      </PanelSheet>
+      <PanelSheet name="palette" title={t('editor.palette')} icon="color-palette">
+        <PaletteFields design={design} />
+      </PanelSheet>
+      <PanelSheet name="symmetry" title={t('editor.symmetry')} icon="aperture">
+        <SymmetryPicker
+          current={design.symmetry}
+          onChoose={(symmetry) => editor.commit({ type: 'symmetry', symmetry })}
+          onWhy={() => (editor.closeSheet(), routes.navigate('Article', { id: POLYGON_ARTICLE }))}
+        />
+      </PanelSheet>
+      <PanelSheet name="history" title={t('editor.history')} icon="time">
+        <HistoryList />
+      </PanelSheet>
+      <PanelSheet name="rename" title={t('designs.rename')} icon="pencil">
+        <RenameForm
+          key={design.name}
+          name={design.name}
+          onRename={(name) => (editor.commit({ type: 'name', name }), editor.closeSheet())}
+        />
+      </PanelSheet>
+      <PanelSheet name="export" title={t('editor.export')} icon="share-outline">
+        <ExportOptions design={design} />
+      </PanelSheet>
+    </>
+  );
+});

@@ -1,0 +1,48 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { Text } from '@/src/components/ui/Text';
+import { stackOf } from '@/src/core/design/edits';
+import { layerName } from '@/src/core/design/layer-names';
+import { colorsOf } from '@/src/core/design/palettes';
+import { useEditor, usePresent, useSelected } from '@/src/hooks/useEditor';
+import { LayerRow } from './LayerRow';
+import { LIST_SCROLLING } from './list-scrolling';
+
+/** The layers, top first. */
+export const LayerList = memo(function LayerList() {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const design = usePresent();
+  const selected = useSelected();
+  const layers = useMemo(() => stackOf(design).reverse(), [design]);
+  return (
+    <DraggableFlatList
+      {...LIST_SCROLLING}
+      data={layers}
+      keyExtractor={({ id }) => id}
+      activationDistance={4}
+      containerStyle={{ flex: 1, marginTop: 6 }}
+      contentContainerStyle={{ paddingHorizontal: 12 }}
+      ListEmptyComponent={
+        <Text tone="secondary" className="p-6 text-center">
+          {t('editor.noLayers')}
+        </Text>
+      }
+      onDragEnd={({ from, to }) => {
+        const moved = layers[from];
+        if (moved) editor.commit({ type: 'move', id: moved.id, to: layers.length - 1 - to });
+      }}
+      renderItem={({ item, drag, isActive }) => (
+        <LayerRow
+          layer={item}
+          name={layerName(item, layers)}
+          symmetry={design.symmetry}
+          colors={colorsOf(design)}
+          highlighted={isActive || item.id === selected}
+          onGrab={drag}
+        />
+      )}
+    />
+  );
+});

@@ -1,0 +1,79 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { SignPicture } from '@/src/components/sign/SignPicture';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Text } from '@/src/components/ui/Text';
+import type { Colors } from '@/src/core/design/palettes';
+import type { Layer, Symmetry } from '@/src/core/design/schema';
+import { useEditor } from '@/src/hooks/useEditor';
+
+interface LayerRowProps {
+  layer: Layer;
+  name: string;
+  symmetry: Symmetry;
+  colors: Colors;
+  highlighted: boolean;
+  onGrab: () => void;
+}
+
+export const LayerRow = memo(function LayerRow({ layer, name, symmetry, colors, highlighted, onGrab }: LayerRowProps) {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const { id, visible, rInner, rOuter } = layer;
+  const alone = useMemo(
+    () => ({
+      name: '',
+      symmetry,
+      paletteId: null,
+      customColors: colors,
+      sourceGalleryId: null,
+      layers: [{ ...layer, visible: true }],
+    }),
+    [colors, layer, symmetry],
+  );
+  return (
+    <View testID="layer-row" className="pb-1.5">
+      <View
+        className={`flex-row items-center rounded-xl border bg-surface ${highlighted ? 'border-primary' : 'border-border'}`}
+      >
+        <Pressable
+          role="button"
+          aria-label={name}
+          accessibilityState={{ selected: highlighted }}
+          onPress={() => editor.openLayer(id)}
+          className="min-h-[52px] flex-1 flex-row items-center gap-3 px-2 active:opacity-60"
+        >
+          <View className={visible ? 'opacity-100' : 'opacity-30'}>
+            <SignPicture sign={alone} size={40} />
+          </View>
+          <View className="flex-1">
+            <Text variant="strong" tone={highlighted ? 'primary' : 'text'} selectable={false}>
+              {name}
+            </Text>
+            <Text variant="small" tone="secondary" selectable={false}>
+              {visible
+                ? t('editor.reach', { from: Math.round(rInner * 100), to: Math.round(rOuter * 100) })
+                : t('editor.hidden')}
+            </Text>
+          </View>
+        </Pressable>
+        <IconButton
+          icon={visible ? 'eye' : 'eye-off'}
+          tone={visible ? 'primary' : 'secondary'}
+          label={t(visible ? 'editor.hide' : 'editor.show', { layer: name })}
+          onPress={() => editor.commit({ type: 'field', id, field: 'visible', value: !visible })}
+        />
+        {/* Keys and screen readers reorder with Move up and Move down, in the layer's sheet. */}
+        <IconButton
+          icon="reorder-three"
+          tone="secondary"
+          tabIndex={-1}
+          label={t('editor.reorder', { layer: name })}
+          className="web:touch-none"
+          onPressIn={onGrab}
+        />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,101 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SignPicture } from '@/src/components/sign/SignPicture';
+import { Button } from '@/src/components/ui/Button';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { Text } from '@/src/components/ui/Text';
+import { useEditor } from '@/src/hooks/useEditor';
+import { useRoutes } from '@/src/hooks/useRoutes';
+import type { Saving } from '@/src/hooks/useSaving';
+import { useShortcuts } from '@/src/hooks/useShortcuts';
+
+interface Question {
+  about: 'leave' | 'paintUnsaved';
+  /** Where the user was going. */
+  go: () => void;
+  open: boolean;
+}
+
+function DraftOffer({ saving }: { saving: Saving }) {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const [draft] = useState(saving.offer);
+  // Closing without an answer leaves the Editor, and keeps the draft for later.
+  const [leaving, setLeaving] = useState(false);
+  return (
+    <Sheet
+      visible={!!saving.offer && !leaving}
+      title={t('editor.offer')}
+      icon="time"
+      onClose={() => setLeaving(true)}
+      onHidden={() => leaving && routes.goBack()}
+    >
+      <View className="flex-row items-center gap-4">
+        {draft && <SignPicture sign={draft} size={112} />}
+        <Text className="flex-1">{t('editor.offerHint')}</Text>
+      </View>
+      <Button look="filled" label={t('editor.restore')} onPress={() => saving.answerOffer(true)} />
+      <Button label={t('editor.discardDraft')} onPress={() => saving.answerOffer(false)} />
+    </Sheet>
+  );
+}
+
+/** Save and Paint it, with the questions that stand between unsaved work and any way out. */
+export function SaveBar({ saving }: { saving: Saving }) {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const editor = useEditor();
+  const [question, setQuestion] = useState<Question | null>(null);
+  const answer = useRef<Promise<boolean> | null>(null);
+
+  usePreventRemove(saving.unsaved, ({ data }) =>
+    setQuestion({ about: 'leave', go: () => routes.dispatch(data.action), open: true }),
+  );
+  useShortcuts({ undo: editor.undo, redo: editor.redo, escape: editor.closeSheet }, !question && !saving.offer);
+
+  const reply = (work?: () => Promise<boolean>) => {
+    answer.current ??= work ? work() : Promise.resolve(false);
+    setQuestion((asked) => asked && { ...asked, open: false });
+  };
+  const afterReply = async () => {
+    const allowed = await answer.current;
+    answer.current = null;
+    setQuestion(null);
+    if (allowed) question?.go();
+  };
+  const paint = async () => {
+    const go = () => routes.navigate('PaintSetup', { id: editor.present().id });
+    // A design that was never saved has no older version to overwrite, so there is nothing to ask.
+    if (saving.stored && saving.unsaved) setQuestion({ about: 'paintUnsaved', go, open: true });
+    else if (saving.stored || (await saving.save())) go();
+  };
+
+  const leaving = question?.about === 'leave';
+  return (
+    <View className="flex-row gap-2 px-3 py-2">
+      <Button icon="save-outline" label={t('editor.save')} className="flex-1" onPress={saving.save} />
+      <Button look="filled" icon="brush" label={t('editor.paint')} className="flex-1" onPress={paint} />
+      {question && (
+        <Sheet
+          visible={question.open}
+          title={t(`editor.${question.about}`)}
+          icon="save"
+          onClose={() => reply()}
+          onHidden={afterReply}
+        >
+          <Text>{t(`editor.${question.about}Hint`, { name: editor.present().name })}</Text>
+          <Button
+            look="filled"
+            label={t(leaving ? 'editor.save' : 'editor.saveAndPaint')}
+            onPress={() => reply(saving.save)}
+          />
+          {leaving && <Button label={t('editor.discard')} onPress={() => reply(saving.discard)} />}
+          <Button label={t('common.cancel')} onPress={() => reply()} />
+        </Sheet>
+      )}
+      <DraftOffer saving={saving} />
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import type { SliderActions } from '@/src/components/ui/Slider';
+import type { Edit } from '@/src/core/design/edits';
+import { useEditor } from '@/src/hooks/useEditor';
+
+/** Ties a slider to the history. `editFor` must be stable. */
+export function useDragEdit(editFor: (value: number) => Edit): SliderActions {
+  const editor = useEditor();
+  return useMemo(
+    () => ({
+      begin: editor.beginDrag,
+      preview: (value) => editor.preview(editFor(value)),
+      end: editor.endDrag,
+      cancel: editor.cancelDrag,
+      commit: (value) => editor.commit(editFor(value)),
+    }),
+    [editFor, editor],
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { SignPicture } from '@/src/components/sign/SignPicture';
+import { Grid } from '@/src/components/ui/Grid';
+import { Page } from '@/src/components/ui/Page';
+import { Tile } from '@/src/components/ui/Tile';
+import { gallery } from '@/src/core/content/gallery';
+import { useRoutes } from '@/src/hooks/useRoutes';
+
+export function GalleryGrid() {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  return (
+    <Page title={t('tabs.Gallery')} icon="images">
+      <Grid
+        items={gallery()}
+        renderTile={({ id, title, design }, size) => (
+          <Tile title={title} onPress={() => routes.navigate('GalleryDetail', { id })}>
+            <SignPicture sign={design} size={size} />
+          </Tile>
+        )}
+      />
+    </Page>
+  );
+}

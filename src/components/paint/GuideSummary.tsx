@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/src/components/ui/Card';
+import { Notice } from '@/src/components/ui/Notice';
+import { Text } from '@/src/components/ui/Text';
+import type { Design } from '@/src/core/design/schema';
+import { adviceFor } from '@/src/core/guide/advice';
+import type { Board } from '@/src/core/guide/lengths';
+import type { ConstructionStep } from '@/src/core/guide/step';
+
+interface GuideSummaryProps {
+  design: Design;
+  board: Board;
+  steps: ConstructionStep[];
+}
+
+export function GuideSummary({ design, board, steps }: GuideSummaryProps) {
+  const { t } = useTranslation();
+  const { firstOpening, widestOpening, needsBeam, tooFine } = adviceFor(design, board, steps);
+  const figures = [
+    ['steps', `${steps.length}`],
+    ['first', firstOpening],
+    ['widest', widestOpening],
+  ] as const;
+  return (
+    <Card title={t('setup.summary')} icon="list">
+      {figures.map(([name, value]) => (
+        <View
+          key={name}
+          accessible
+          testID={`summary-${name}`}
+          className="flex-row items-baseline justify-between gap-3"
+        >
+          <Text className="shrink">{t(`setup.${name}`)}</Text>
+          <Text variant="strong">{value}</Text>
+        </View>
+      ))}
+      {needsBeam && (
+        <Text variant="small" tone="secondary">
+          {t('setup.beam')}
+        </Text>
+      )}
+      {tooFine.length > 0 && <Notice icon="warning" text={t('setup.tooFine', { layers: tooFine.join(', ') })} />}
+    </Card>
+  );
+}

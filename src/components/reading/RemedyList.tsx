@@ -1,0 +1,79 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/src/components/ui/Button';
+import { Empty } from '@/src/components/ui/Empty';
+import { Field } from '@/src/components/ui/Field';
+import { Page } from '@/src/components/ui/Page';
+import { Row } from '@/src/components/ui/Row';
+import { Text } from '@/src/components/ui/Text';
+import type { Remedy } from '@/src/core/content/remedies';
+import { useRoutes } from '@/src/hooks/useRoutes';
+import { remedyBook } from '@/src/services/content/remedies';
+import { RemedyBanner } from './RemedyBanner';
+
+export function RemedyList() {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const list = useRef<FlashListRef<Remedy>>(null);
+  const [query, setQuery] = useState('');
+  // The typed letter shows first, and the list follows.
+  const settled = useDeferredValue(query);
+
+  const results = useMemo(() => {
+    const found = remedyBook().search(settled);
+    if (found.length === 0) {
+      return (
+        <Empty title={t('remedies.none')} hint={t('remedies.noneHint')}>
+          <Button label={t('remedies.clear')} onPress={() => setQuery('')} />
+        </Empty>
+      );
+    }
+    const credit = (
+      <Text variant="small" tone="secondary" className="pb-2">
+        {t('remedies.credit')}
+      </Text>
+    );
+    return (
+      <FlashList
+        ref={list}
+        data={found}
+        keyExtractor={({ number }) => `${number}`}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        ListHeaderComponent={settled.trim() ? null : credit}
+        renderItem={({ item: { number, title } }) => (
+          <Row
+            badge={number}
+            title={title}
+            aria-label={t('remedies.row', { number, title })}
+            className="mb-2"
+            onPress={() => routes.navigate('RemedyEntry', { number: `${number}` })}
+          />
+        )}
+      />
+    );
+  }, [routes, settled, t]);
+
+  return (
+    <Page title={t('tabs.Remedies')} icon="leaf">
+      <RemedyBanner />
+      <View className="w-full max-w-2xl flex-1 self-center">
+        <View className="px-4 pb-2">
+          <Field
+            label={t('remedies.search')}
+            placeholder={t('remedies.searchHint')}
+            value={query}
+            autoCorrect={false}
+            returnKeyType="search"
+            onChangeText={(text) => (setQuery(text), list.current?.scrollToOffset({ offset: 0, animated: false }))}
+          />
+        </View>
+        {results}
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/src/components/ui/Text';
+import { usePurchase } from '@/src/hooks/usePurchase';
+import { useOnline } from '@/src/hooks/useOnline';
+
+/** A blank placeholder where an ad network's banner would go. It takes no room offline, or once ads are removed. */
+export function AdSlot() {
+  const { t } = useTranslation();
+  const { owned } = usePurchase();
+  const online = useOnline();
+  if (!online || owned !== false) return null;
+  return (
+    <View testID="ad-slot" className="h-[50px] items-center justify-center border-t border-border bg-background">
+      <Text variant="fine" tone="secondary">
+        {t('settings.ad')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { Choices } from '@/src/components/ui/Choices';
+import { Notice } from '@/src/components/ui/Notice';
+import { Text } from '@/src/components/ui/Text';
+import { useAction } from '@/src/hooks/useAction';
+import { useLoadedOnce } from '@/src/hooks/useLoaded';
+import { usePurchase, type PurchaseResult } from '@/src/hooks/usePurchase';
+import { billing } from '@/src/services/billing/purchase';
+import { STORE_ANSWERS, storeAnswer } from '@/src/services/billing/stand-in-store';
+
+function TestSwitch() {
+  const { t } = useTranslation();
+  const act = useAction();
+  const [answer, reload] = useLoadedOnce(storeAnswer.get);
+  return (
+    <Choices
+      label={t('settings.answer')}
+      options={STORE_ANSWERS.map((value) => ({ value, label: t(`settings.${value}`) }))}
+      value={answer.status === 'ready' ? answer.value : 'succeed'}
+      onChange={(value) => act(() => storeAnswer.set(value).then(reload), t('settings.writeFailed'))}
+    />
+  );
+}
+
+export function AdsCard() {
+  const { t } = useTranslation();
+  const act = useAction();
+  const { owned, buy, restore } = usePurchase();
+  const [price] = useLoadedOnce(billing.getPrice);
+  const [result, setResult] = useState<PurchaseResult | null>(null);
+  const ask = (store: () => Promise<PurchaseResult>) => act(() => store().then(setResult), t('settings.unavailable'));
+  return (
+    <Card title={t('settings.ads')} icon="megaphone">
+      {owned ? (
+        <Text variant="strong">{t('settings.owned')}</Text>
+      ) : (
+        <Button
+          look="filled"
+          label={
+            price.status === 'ready' ? t('settings.removeAdsFor', { price: price.value }) : t('settings.removeAds')
+          }
+          onPress={() => ask(buy)}
+        />
+      )}
+      <Button label={t('settings.restore')} onPress={() => ask(restore)} />
+      {result && result !== 'cancelled' && (
+        <Notice
+          icon={result === 'bought' || result === 'restored' ? 'checkmark-circle' : 'alert-circle'}
+          text={t(`settings.${result}`)}
+        />
+      )}
+      <Text variant="small">{t('settings.standIn')}</Text>
+      <TestSwitch />
+    </Card>
+  );
+}

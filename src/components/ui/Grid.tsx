@@ -1,0 +1,38 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RAIL, WIDE } from '@/constants/theme';
+
+interface GridProps<T> {
+  items: T[];
+  header?: ReactElement;
+  /** `size` is the room inside a Tile. */
+  renderTile: (item: T, size: number) => ReactElement;
+}
+
+const EDGE = 10;
+/** A cell's gutter, and a Tile's border and padding, on both sides. */
+const FRAME = 2 * (6 + 1 + 10);
+
+/** A tab's grid of tiles, with as many columns as fit. */
+export function Grid<T extends { id: string }>({ items, header, renderTile }: GridProps<T>) {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const room = width - left - right - (width >= WIDE ? RAIL : 0) - 2 * EDGE;
+  const columns = Math.max(2, Math.floor(room / 210));
+  return (
+    <FlashList
+      data={items}
+      numColumns={columns}
+      keyExtractor={({ id }) => id}
+      // A design that was just edited moves to the top, and should be seen there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: EDGE, paddingBottom: EDGE }}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <View className="flex-1 p-1.5">{renderTile(item, Math.floor(room / columns) - FRAME)}</View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '@/src/hooks/useTheme';
+import { Button } from './Button';
+import { Empty } from './Empty';
+
+/** Stands in for what is still being read from the device, or could not be. */
+export function Pending({ failed, onRetry }: { failed: boolean; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!failed) return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={{ flex: 1 }} />;
+  return (
+    <Empty title={t('common.loadFailed')} hint={t('common.loadFailedHint')}>
+      <Button look="filled" label={t('common.tryAgain')} onPress={onRetry} />
+    </Empty>
+  );
+}

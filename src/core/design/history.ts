@@ -1,0 +1,95 @@
+// Undo. Every change to an open design goes through here, and every function is pure.
+import { applyEdit, sameContent, type Edit } from './edits';
+import type { Design } from './schema';
+
+export const MAX_UNDO = 100;
+
+export interface Entry {
+  design: Design;
+  /** What made this state. Null for the design as it was opened. */
+  edit: Edit | null;
+  /** The layer selected just before and just after the edit. */
+  selectedBefore: string | null;
+  selectedAfter: string | null;
+}
+
+/** A drag previews its edit outside the entries. Once `spoiled`, the rest of it is ignored. */
+type Drag = { status: 'live'; edit: Edit | null; design: Design } | { status: 'spoiled' };
+
+export interface History {
+  /** Oldest first: up to 100 past states, the present one at `index`, then those that can be redone. */
+  entries: Entry[];
+  index: number;
+  drag: Drag | null;
+  selected: string | null;
+  /** The design at its last successful Save, or as it was opened. */
+  saved: Design;
+}
+
+export const openHistory = (design: Design): History => ({
+  entries: [{ design, edit: null, selectedBefore: null, selectedAfter: null }],
+  index: 0,
+  drag: null,
+  selected: null,
+  saved: design,
+});
+
+export const presentOf = ({ entries, index }: History) => entries[index]!.design;
+export const shownOf = (history: History) =>
+  history.drag?.status === 'live' ? history.drag.design : presentOf(history);
+export const isUnsaved = (history: History) => !sameContent(presentOf(history), history.saved);
+
+const layerOf = (edit: Edit | null) => (edit && 'id' in edit ? edit.id : null);
+const firstIn = (design: Design, ...ids: (string | null)[]) =>
+  ids.find((id) => design.layers.some((layer) => layer.id === id)) ?? null;
+const spoiled = (history: History): History => (history.drag ? { ...history, drag: { status: 'spoiled' } } : history);
+
+export const select = (history: History, id: string | null): History => ({
+  ...history,
+  selected: firstIn(presentOf(history), id),
+});
+export const markSaved = (history: History, saved: Design): History => ({ ...history, saved });
+
+export function commit(history: History, edit: Edit): History {
+  const before = presentOf(history);
+  const design = applyEdit(before, edit);
+  if (sameContent(design, before)) return history;
+  const selected = firstIn(design, layerOf(edit), history.selected);
+  const entry = { design, edit, selectedBefore: history.selected, selectedAfter: selected };
+  const entries = [...history.entries.slice(0, history.index + 1), entry].slice(-(MAX_UNDO + 1));
+  return { ...spoiled(history), entries, index: entries.length - 1, selected };
+}
+
+export const beginDrag = (history: History): History => ({
+  ...history,
+  drag: { status: 'live', edit: null, design: presentOf(history) },
+});
+
+export function preview(history: History, edit: Edit): History {
+  if (history.drag?.status !== 'live') return history;
+  return { ...history, drag: { status: 'live', edit, design: applyEdit(presentOf(history), edit) } };
+}
+
+export const cancelDrag = (history: History): History => ({ ...history, drag: null });
+
+/** Makes the drag's last preview one entry. */
+export function endDrag(history: History): History {
+  const { drag } = history;
+  return drag?.status === 'live' && drag.edit ? commit(cancelDrag(history), drag.edit) : cancelDrag(history);
+}
+
+/** Goes to any state, keeping all the others. The layer that the nearest step concerned is selected. */
+export function jump(history: History, index: number): History {
+  const target = history.entries[index];
+  if (!target || index === history.index) return spoiled(history);
+  const undone = index < history.index ? history.entries[index + 1] : undefined;
+  const selected = undone ? firstIn(target.design, layerOf(undone.edit), undone.selectedBefore) : target.selectedAfter;
+  return { ...spoiled(history), index, selected };
+}
+
+/** During a drag that has changed something, Undo and Redo only take back the drag. */
+const travel = (history: History, by: 1 | -1) =>
+  sameContent(shownOf(history), presentOf(history)) ? jump(history, history.index + by) : spoiled(history);
+
+export const undo = (history: History) => travel(history, -1);
+export const redo = (history: History) => travel(history, 1);

@@ -1,0 +1,65 @@
+import { atom, useAtom } from 'jotai';
+import { useCallback, useMemo } from 'react';
+import { sameContent } from '@/src/core/design/edits';
+import type { Design } from '@/src/core/design/schema';
+import { buildGuide, geometryOf } from '@/src/core/guide/guide';
+import type { Board } from '@/src/core/guide/lengths';
+import { loadDesign } from '@/src/services/storage/designs';
+import { loadDraft } from '@/src/services/storage/drafts';
+import { loadPaintSession, savePaintSession, type PaintSession } from '@/src/services/storage/paint-sessions';
+import { dataOf, type Stored } from '@/src/services/storage/records';
+import { useLoadedOnce } from './useLoaded';
+
+export interface PaintJob {
+  design: Design;
+  session: Stored<PaintSession>;
+  /** True when a draft holds changes that the saved design lacks. */
+  hasNewerDraft: boolean;
+}
+
+async function loadJob(id: string): Promise<PaintJob | { refusal: 'missing' | 'unreadable' | 'newer' }> {
+  const [record, session, draft] = await Promise.all([
+    loadDesign(id),
+    loadPaintSession(id),
+    loadDraft(id).then(dataOf),
+  ]);
+  if (record.status !== 'ok') return { refusal: record.status };
+  return { design: record.data, session, hasNewerDraft: !!draft && !sameContent(draft, record.data) };
+}
+
+export const usePaintJob = (id: string) => useLoadedOnce(useCallback(() => loadJob(id), [id]));
+
+/** Positions reached since launch. They run ahead of storage, so a failed write does not stop the painter. */
+const positionsAtom = atom<Record<string, { session: PaintSession; written: boolean }>>({});
+
+export function usePosition({ design, session: record }: PaintJob) {
+  const [positions, setPositions] = useAtom(positionsAtom);
+  const geometry = useMemo(() => geometryOf(design), [design]);
+  const session = positions[design.id]?.session ?? dataOf(record);
+  const reshaped = !!session && session.geometry !== geometry;
+  return {
+    board: session as Board | null,
+    stepIndex: session && !reshaped ? session.stepIndex : 0,
+    /** The layout has changed since the painter began, so the guide starts again. */
+    restarted: reshaped && session.stepIndex > 0,
+    writeFailed: positions[design.id]?.written === false,
+    goTo({ diameter, unit }: Board, stepIndex: number) {
+      const next = { designId: design.id, diameter, unit, stepIndex, geometry, updatedAt: Date.now() };
+      setPositions((all) => ({ ...all, [design.id]: { session: next, written: all[design.id]?.written ?? true } }));
+      const mark = (written: boolean) =>
+        setPositions((all) =>
+          all[design.id]!.written === written ? all : { ...all, [design.id]: { ...all[design.id]!, written } },
+        );
+      savePaintSession(next).then(
+        () => mark(true),
+        () => mark(false),
+      );
+    },
+  };
+}
+
+/** Empty without a board. */
+export function useGuide(design: Design, board: Board | null) {
+  const [diameter, unit] = [board?.diameter, board?.unit];
+  return useMemo(() => (diameter && unit ? buildGuide(design, { diameter, unit }) : []), [design, diameter, unit]);
+}
