@@ -14,5 +14,6 @@ module.exports = {
       '<rootDir>/test/mock-device.js',
     ],
   })),
+  globalSetup: '<rootDir>/test/time-zone.js',
   testTimeout: 120000,
 };

@@ -14,3 +14,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100, 100),
   };
 });
+
+// Three libraries warn of their own deprecated calls on every run.
+const { warn } = console;
+console.warn = (message, ...rest) =>
+  /InteractionManager has been|SafeAreaView has been|outdated JSX transform/.test(message) || warn(message, ...rest);

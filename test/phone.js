@@ -1,10 +1,15 @@
 // Drives the whole app under Jest, as a phone. Tests that use it run on fake timers.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'jotai';
 import { Linking } from 'react-native';
 import { App } from '@/app/App';
+import { resetDevice } from './device';
 
-export const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** Lets time pass in two halves, since React draws what the first half set off only when that half ends. */
+export async function settle(ms = 1000) {
+  for (const half of [ms / 2, ms / 2]) await act(() => jest.advanceTimersByTimeAsync(half));
+}
 
 /** Starts the app cold, at a link if one is given. Storage is kept, so a second call is a force-quit and relaunch. */
 export async function launch(path) {
@@ -15,7 +20,6 @@ export async function launch(path) {
       <App />
     </Provider>,
   );
-  await settle();
   await settle();
 }
 
@@ -30,4 +34,28 @@ export async function press(...names) {
 export async function type(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();
+}
+
+/** A fresh install. */
+export async function install(...designs) {
+  jest.useFakeTimers();
+  resetDevice();
+  await AsyncStorage.clear();
+  for (const data of designs) await AsyncStorage.setItem(`design:${data.id}`, JSON.stringify({ version: 1, data }));
+}
+
+export const stored = async (key) => JSON.parse(await AsyncStorage.getItem(key))?.data;
+
+/** Every path and colour of a drawing. */
+export const pathsOf = (testID) =>
+  screen
+    .getByTestId(testID)
+    .findAll((node) => node.type === 'RNSVGPath')
+    .map(({ props }) => [props.d, props.fill, props.stroke]);
+
+/** Makes every write fail until the returned function is called. */
+export function failWrites() {
+  const working = AsyncStorage.setItem;
+  AsyncStorage.setItem = () => Promise.reject(new Error('No space left on device'));
+  return () => (AsyncStorage.setItem = working);
 }

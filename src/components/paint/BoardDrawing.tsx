@@ -8,7 +8,7 @@ import { colorsOf } from '@/src/core/design/palettes';
 import type { Design } from '@/src/core/design/schema';
 import { UNITS } from '@/src/core/figure/path';
 import type { Vec } from '@/src/core/figure/plane';
-import { paperData, pencilData } from '@/src/core/guide/drawing';
+import { paperData, pencilData, spotData } from '@/src/core/guide/drawing';
 import { placeLabels } from '@/src/core/guide/labels';
 import type { ConstructionStep } from '@/src/core/guide/step';
 import { namedPoints } from '@/src/core/guide/words';
@@ -37,6 +37,7 @@ function PencilWork({ steps, index, point }: WorkProps) {
       ))}
       <Line dashed d={paperData(step)} color={colors.text} width={point} />
       <Line d={pencilData(step)} color={colors.primary} width={2.2 * point} />
+      <Line d={spotData(step)} color={colors.text} width={6 * point} />
     </>
   );
 }

@@ -40,7 +40,10 @@ function Sentences({ step }: { step: ConstructionStep }) {
 export function Instruction({ step, onSwipe, onTag }: InstructionProps) {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
-  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    scroller.current?.flashScrollIndicators();
+  }, [step]);
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-24, 24])
@@ -55,10 +58,10 @@ export function Instruction({ step, onSwipe, onTag }: InstructionProps) {
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <View className="grow basis-36">
                 <Text variant="tiny" tone="secondary">
-                  {step.headline ? `${step.stage} · ${step.headline.label}` : step.stage}
+                  {step.stage}
                 </Text>
-                <Text role="heading" aria-level={2} variant={step.headline ? 'figure' : 'heading'}>
-                  {step.headline ? unbroken(step.headline.length) : step.title}
+                <Text role="heading" aria-level={2} variant="strong" className="leading-5">
+                  {step.title}
                 </Text>
               </View>
               {color && (
@@ -80,6 +83,14 @@ export function Instruction({ step, onSwipe, onTag }: InstructionProps) {
                 </Pressable>
               )}
             </View>
+            {step.headline && (
+              <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
+                <Text variant="figure">{unbroken(step.headline.length)}</Text>
+                <Text variant="small" tone="secondary">
+                  {step.headline.label}
+                </Text>
+              </View>
+            )}
             <Sentences step={step} />
           </View>
         </GestureDetector>

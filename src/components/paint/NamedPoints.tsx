@@ -18,7 +18,7 @@ export function PointDots({ step, labels }: NamedPointsProps) {
   return labels.map(({ name, at: [x, y], middle }, i) => (
     <Fragment key={i}>
       <Line x1={x} y1={y} x2={middle[0]} y2={middle[1]} stroke={colorOf(name)} strokeWidth={1.2} />
-      <Circle cx={x} cy={y} r={4} fill={colorOf(name)} stroke={colors.surface} strokeWidth={1.2} />
+      <Circle cx={x} cy={y} r={3.5} fill={colorOf(name)} stroke={colors.surface} strokeWidth={1.2} />
     </Fragment>
   ));
 }

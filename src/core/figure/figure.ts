@@ -70,10 +70,6 @@ function tucked(radius: number, laterBands: (Band | null)[]): number {
   return radius;
 }
 
-/** Scallops that meet on their inner circle are solid there in all but a few points. */
-const scallopFoot = ({ kind, rInner }: SignLayer): Band | null =>
-  kind === 'scallop' ? [rInner, rInner + TUCK / 2] : null;
-
 const drawn = new WeakMap<SignLayer, { key: string; figure: LayerFigure }>();
 
 function layerFigure(layer: SignLayer, symmetry: Symmetry, edges: Edges): LayerFigure {
@@ -95,7 +91,7 @@ function layerFigure(layer: SignLayer, symmetry: Symmetry, edges: Edges): LayerF
 
 export function figureOf(sign: Pick<Sign, 'symmetry' | 'layers'>): Figure {
   const layers = paintedLayers(sign);
-  const bands = layers.map((layer) => solidBand(layer, sign.symmetry) ?? scallopFoot(layer));
+  const bands = layers.map((layer) => solidBand(layer, sign.symmetry));
   return {
     boardRadius: tucked(1, bands) * UNITS,
     layers: layers.map((layer, i) => {

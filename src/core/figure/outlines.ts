@@ -1,5 +1,5 @@
 import { lineTo, type Path } from './path';
-import { add, polar } from './plane';
+import { polar, TAU } from './plane';
 
 /** A layer's path data. The fill is painted first and then the accent, unless `accentFirst`. */
 export interface Outlines {
@@ -23,8 +23,20 @@ export interface Edges {
  */
 export const TUCK = 0.008;
 
-/** Follows the ray at `turn` between two radii, bowed to one side by no more than a third of `room`. */
-export function tuckedAlongRay(turn: number, from: number, to: number, room: number): Path {
-  const bow = Math.sign(room) * Math.min(TUCK, Math.abs(to - from) / 8, Math.abs(room) / 3);
-  return [lineTo(add(polar((from + to) / 2, turn), polar(bow, turn + 0.25))), lineTo(polar(to, turn))];
+/**
+ * Follows the ray at `turn` between two radii, bowed to one side (1 is clockwise) under the paint there.
+ * `roomAt` is how far round that paint reaches at a radius.
+ */
+export function tuckedAlongRay(
+  turn: number,
+  side: 1 | -1,
+  from: number,
+  to: number,
+  roomAt: (r: number) => number,
+): Path {
+  const bowed = [0.02, 0.98].map((t) => {
+    const radius = from + t * (to - from);
+    return lineTo(polar(radius, turn + side * Math.min(TUCK / (TAU * radius), 0.75 * roomAt(radius))));
+  });
+  return [...bowed, lineTo(polar(to, turn))];
 }

@@ -2,7 +2,7 @@ import type { SignLayer } from '../design/schema';
 import { petalMeasures } from './measures';
 import { tuckedAlongRay, type Outlines } from './outlines';
 import { arcTo, CLOSE, lineTo, moveTo, repeated, type Path } from './path';
-import { arcBetween, polar, TAU, type Vec } from './plane';
+import { arcBetween, polar, type Vec } from './plane';
 
 export function rosetteOutlines(layer: SignLayer, turns: number[]): Outlines {
   const { rInner, rOuter, accentSlot } = layer;
@@ -23,8 +23,7 @@ export function rosetteOutlines(layer: SignLayer, turns: number[]): Outlines {
     const fill = repeated([...lowerSide, ...swing(1, tip, base), CLOSE], turns);
     return { fill, accent: '', outline: repeated(sides, turns) };
   }
-  const middle = (rInner + rOuter) / 2;
-  const midline = tuckedAlongRay(0, rOuter, rInner, TAU * middle * Math.min(half, sideAt(middle)));
+  const midline = tuckedAlongRay(0, 1, rOuter, rInner, (r) => Math.min(half, sideAt(r)));
   return {
     fill: repeated([...lowerSide, ...midline, CLOSE], turns),
     accent: repeated([...endedAtNeighbour(1), CLOSE], turns),

@@ -1,27 +1,39 @@
 import type { SignLayer } from '../design/schema';
-import { scallopMeasures } from './measures';
+import { crownArc, scallopMeasures } from './measures';
 import { TUCK, type Edges, type Outlines } from './outlines';
-import { arcTo, chained, circle, pathData } from './path';
-import { polar } from './plane';
+import { arcTo, chained, circle, CLOSE, moveTo, pathData, repeated } from './path';
+import { ORIGIN, polar, TAU } from './plane';
 
-/** The row of arcs, clockwise for direction 1. */
-function row(band: Parameters<typeof scallopMeasures>[0], turns: number[], direction: 1 | -1): string {
-  const { half, rCenter, radius, rCusp, halfSpan } = scallopMeasures(band);
-  const arc = { center: polar(rCenter, 0), radius, from: -direction * halfSpan, span: 2 * direction * halfSpan };
-  return chained(polar(rCusp, -direction * half), arcTo(arc), direction === 1 ? turns : [...turns].reverse());
+const alongFeet = (radius: number, from: number, to: number) =>
+  arcTo({ center: ORIGIN, radius, from, span: to - from });
+
+/** The scallops, standing on the circle `rInner`. */
+function arches(layer: SignLayer, turns: number[]): string {
+  const { rCenter, radius, deep, rFoot, footTurn } = scallopMeasures(layer);
+  const [start, arch] = [polar(rFoot, -footTurn), arcTo(crownArc(rCenter, radius, polar(rFoot, footTurn)))];
+  if (deep) return chained(start, arch, turns) + pathData(circle(layer.rInner, -1));
+  return repeated([moveTo(start), ...arch, ...alongFeet(rFoot, footTurn, -footTurn), CLOSE], turns);
+}
+
+/** The gaps. They reach in to a flatter row of arches on the same feet, which the scallops then cover. */
+function gaps(layer: SignLayer, turns: number[], outer: number): string {
+  const { half, deep, rFoot, footTurn } = scallopMeasures(layer);
+  const crown = Math.max(layer.rOuter - 4 * TUCK, (rFoot + layer.rOuter) / 2);
+  const rCenter = (crown ** 2 - rFoot ** 2) / (2 * (crown - rFoot * Math.cos(TAU * footTurn)));
+  const flatter = crownArc(rCenter, crown - rCenter, polar(rFoot, footTurn));
+  const backward = arcTo({ ...flatter, from: -flatter.from, span: -flatter.span });
+  const toNextFoot = deep ? [] : alongFeet(rFoot, -footTurn, footTurn - 2 * half);
+  return pathData(circle(outer)) + chained(polar(rFoot, footTurn), [...backward, ...toNextFoot], [...turns].reverse());
 }
 
 export function scallopOutlines(layer: SignLayer, turns: number[], edges: Edges): Outlines {
-  const { rInner, rOuter, scallops, accentSlot } = layer;
-  const { rCusp } = scallopMeasures(layer);
-  const arcs = row(layer, turns, 1);
-  // The gaps reach in to a slightly flatter row through the same cusps, which the fill then covers.
-  const flatter = { rInner: rCusp, rOuter: Math.max(rOuter - TUCK, (rCusp + rOuter) / 2), scallops };
+  const filled = edges.inner < layer.rOuter ? { ...layer, rInner: edges.inner } : layer;
+  const twoTone = layer.accentSlot !== null;
   return {
-    fill: arcs + pathData(circle(edges.inner <= rCusp ? edges.inner : rInner, -1)),
-    accent: accentSlot === null ? '' : pathData(circle(edges.outer)) + row(flatter, turns, -1),
-    outline: arcs + pathData(circle(rInner)),
+    fill: arches(filled, turns),
+    accent: twoTone ? gaps(filled, turns, edges.outer) : '',
+    outline: arches(layer, turns),
     accentFirst: true,
-    bareEdge: accentSlot === null ? '' : pathData(circle(rOuter)),
+    bareEdge: twoTone ? pathData([...circle(layer.rOuter), ...circle(layer.rInner)]) : '',
   };
 }

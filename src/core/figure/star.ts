@@ -2,7 +2,7 @@ import type { SignLayer } from '../design/schema';
 import { starMeasures } from './measures';
 import { tuckedAlongRay, type Edges, type Outlines } from './outlines';
 import { arcTo, chained, circle, CLOSE, lineTo, moveTo, pathData, repeated, type Path } from './path';
-import { ORIGIN, polar, TAU } from './plane';
+import { ORIGIN, polar } from './plane';
 
 export function starOutlines(layer: SignLayer, turns: number[], edges: Edges): Outlines {
   const { rInner, rOuter, accentSlot } = layer;
@@ -39,13 +39,10 @@ export function starOutlines(layer: SignLayer, turns: number[], edges: Edges): O
   const around = (radius: number) => whole + (dip ? '' : pathData(circle(radius, -1)));
   if (accentSlot === null) return { fill: around(hole), accent: '', outline: around(rInner) };
 
-  const [tipMiddle, valleyMiddle] = [(hole + rOuter) / 2, (hole + rValley) / 2];
-  const roomAtTip = tipMiddle > nearest ? edgeAt(tipMiddle)[0] : half;
-  const roomAtValley = valleyMiddle > nearest ? half - edgeAt(valleyMiddle)[1] : half;
   const lower = halfPoint(
     -1,
-    tuckedAlongRay(0, hole, rOuter, TAU * tipMiddle * roomAtTip),
-    tuckedAlongRay(-half, rValley, hole, -TAU * valleyMiddle * roomAtValley),
+    tuckedAlongRay(0, 1, hole, rOuter, (r) => (r > nearest ? edgeAt(r)[0] : half)),
+    tuckedAlongRay(-half, -1, rValley, hole, (r) => (r > nearest ? half - edgeAt(r)[1] : half)),
   );
   const spokes = [moveTo(polar(rInner, 0)), lineTo(tip), moveTo(polar(rInner, half)), lineTo(polar(rValley, half))];
   return {

@@ -60,9 +60,9 @@ function footprintOf(layer: SignLayer, symmetry: Symmetry): Footprint {
       return { ...base, at: (radius) => halves([[0, clamp(sideAt(radius), 0, half)]]) };
     }
     case 'scallop': {
-      const { rCusp, sideAt } = scallopMeasures(layer);
+      const { rFoot, sideAt } = scallopMeasures(layer);
       const at: Footprint['at'] = (radius) => {
-        const side = radius <= rCusp ? half : sideAt(radius);
+        const side = radius <= rFoot ? half : sideAt(radius);
         return { fill: [[-side, side]], accent: twoTone && side < half ? [[side, 2 * half - side]] : [] };
       };
       return { ...base, at };

@@ -10,8 +10,9 @@ import { plainText, say } from './words';
 /** The letters of points inside the rim. */
 const INNER_LETTERS = 'STUVWXYZ';
 
-const innerLetters = (index: number): string =>
-  (index < 8 ? '' : innerLetters(Math.floor(index / 8) - 1)) + INNER_LETTERS[index % 8];
+/** S to Z, then Sa to Za, Sb and so on: enough for three families in each of 32 layers. */
+const innerLetters = (index: number) =>
+  INNER_LETTERS.charAt(index % 8) + 'abcdefghjkmnpq'.charAt(Math.floor(index / 8) - 1);
 
 /** How the compass is set, and the sentence that says so. */
 export interface Opening {
@@ -25,6 +26,7 @@ interface StepParts {
   words: Words;
   opening?: Opening;
   headline?: ConstructionStep['headline'];
+  marks?: Point[];
 }
 
 const isStroke = (element: Element): element is Stroke => element.type === 'arc' || element.type === 'line';
@@ -93,7 +95,7 @@ export class Construction {
   }
 
   /** Closes a step over everything drawn since the last one. */
-  step(kind: PencilKind, { title, words, opening, headline }: StepParts) {
+  step(kind: PencilKind, { title, words, opening, headline, marks = [] }: StepParts) {
     const newElements = this.slate.take();
     const first = newElements.find(isStroke);
     const swings = opening && first?.type === 'arc';
@@ -108,6 +110,7 @@ export class Construction {
       words,
       headline: headline ?? (opening ? { label: 'Compass opening', length: this.length(opening.radius).text } : null),
       tool: toolFor(first, opening?.from ?? null, words),
+      spots: marks.map(({ at }) => at),
       centerPoint: swings ? first.center : null,
       throughPoints: first?.type === 'line' ? first.through : null,
       radiusLength: swings ? onBoard(opening.radius, this.board) : null,

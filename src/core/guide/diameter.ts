@@ -47,9 +47,10 @@ export function parseDiameter(typed: string, chosen: Unit): TypedDiameter {
   if (typed.trim().length > MAX_TYPED) return { error: `A diameter has at most ${MAX_TYPED} characters` };
   const text = typed
     .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    // Only fractions and full-width signs are unfolded. Unfolding everything would read 24² as 242.
+    .replace(/[¼-¾⅐-⅞！-～]/g, (sign) => sign.normalize('NFKC'))
     .replace(/[“”″]/g, '"')
     .replace(/[‘’′]/g, "'")
-    .normalize('NFKC')
     .replace(/⁄/g, '/')
     .replace(/[–—−]/g, '-')
     .replace(/\s+/g, ' ')

@@ -22,6 +22,10 @@ export function pencilData(step: ConstructionStep): string {
   return drawn.get(step)!;
 }
 
+/** SVG path data that shows as a dot at each of the step's spots, when stroked with round ends. */
+export const spotData = ({ spots }: ConstructionStep) =>
+  pathData(spots.flatMap((at) => [moveTo(at), lineTo([at[0] + 0.0001, at[1]])]));
+
 export const boxesOf = (step: ConstructionStep) =>
   step.newElements.filter((element): element is MotifBox => element.type === 'motif');
 

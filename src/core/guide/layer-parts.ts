@@ -10,10 +10,12 @@ export function circleStep(guide: Construction, radius: number, title: string, p
   if (radius === 0 || guide.slate.circleOf(radius)) return;
   guide.slate.circle(radius);
   const opening = guide.open(radius);
+  const first = !guide.steps.some(({ kind, index }) => kind === 'circle' && index > 0);
+  const tip = first ? ' Pencil the opening beside this and each later circle, to tell them apart.' : '';
   guide.step('circle', {
     title,
     opening,
-    words: say`${opening.words} With the point on ${guide.slate.center}, draw a whole circle. ${purpose}`,
+    words: say`${opening.words} With the point on ${guide.slate.center}, draw a whole circle. ${purpose}${tip}`,
   });
 }
 

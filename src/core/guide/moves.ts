@@ -43,7 +43,10 @@ export function halve(guide: Construction, parts: number, places: number[]) {
   const far = places.map((place) => cross(place + RIM / 2));
   const [first, facing] = [near[0]!, far[0]!];
   const opening = guide.open(distance(first.before.at, first.at.at));
-  const skipped = 2 * places.length < parts ? ', leaving out the two gaps that a line already halves' : '';
+  const skipped =
+    2 * places.length < parts && places.length > 1
+      ? say`, but not next to ${list([guide.mark(RIM / 4), guide.mark(-RIM / 4)])}, where the cross line has done the job`
+      : '';
   guide.step('equalArcs', {
     title: 'Cross arcs between neighbouring marks',
     opening,
@@ -115,6 +118,7 @@ export function stepOff(guide: Construction, { kind, title, opening, reach, from
         : [];
   guide.step(kind, {
     title,
+    marks: swings.map(({ pin }) => pin),
     opening,
     words: say`${opening.words} With the point on ${first.pin}, swing a short arc to cut the rim
       ${first.where}.${repeat} Each swing spans a chord of ${guide.length(opening.radius)}, which is one part in
@@ -142,6 +146,7 @@ export function check(guide: Construction, places: number[], lettered = false) {
   guide.step('check', {
     title: `Check the ${places.length} gaps`,
     opening: guide.setOn(a, b),
+    marks,
     words: say`${which} Set the compass from ${a} to ${b}, about ${gap}, and without drawing try it on each gap in turn.
       All should agree within ${slack}. If one is long and the next short, the mark between them has slipped: rub it
       out and make it again. If many are off, the compass moved: repeat this stage.`,

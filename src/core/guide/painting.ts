@@ -69,7 +69,7 @@ export function paintSteps(sign: Sign, board: Board, firstIndex: number): Constr
     {
       kind: 'erase',
       title: 'Erase the helper lines',
-      words: say`Rub out every line shown dashed: the rays, the helper circles and short arcs, and the edges that later
+      words: say`Rub out every line shown dashed: the spare parts of the rays, the helper circles and short arcs, and the edges that later
         layers cover. Keep the solid lines, which are the edges that you will paint up to.${leaveBare}`,
       coats: { color: null, fills: [], outlines: [] },
     },
@@ -109,7 +109,7 @@ export function paintSteps(sign: Sign, board: Board, firstIndex: number): Constr
       coats: { color: ground, fills: painted, outlines: [] },
     });
   }
-  parts.at(-1)!.words.push(' Your sign is then finished.');
+  parts.at(-1)!.words.push(' When it is dry, rub out any pencil that still shows. Your sign is finished.');
 
   return parts.map((part, i) => ({
     index: firstIndex + i,
@@ -118,6 +118,7 @@ export function paintSteps(sign: Sign, board: Board, firstIndex: number): Constr
     text: plainText(part.words),
     headline: null,
     tool: null,
+    spots: [],
     centerPoint: null,
     throughPoints: null,
     radiusLength: null,

@@ -49,7 +49,7 @@ export function rosetteSteps(guide: Construction, layer: SignLayer) {
         rInner > 0
           ? say`Swing short arcs from ${base} and from ${tip}, so that they cross on each side of the ray,`
           : say`With the point on ${tip}, cut that same circle with a short arc on each side,`
-      } at ${pins[0]!} and ${pins[1]!}. ${repeat(pinned)}`,
+      } at ${pins[0]!} and ${pins[1]!}. ${repeat(pinned)} Note the ray’s name beside each pair.`,
     });
   }
 

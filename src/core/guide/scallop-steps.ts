@@ -1,5 +1,5 @@
 import type { SignLayer } from '../design/schema';
-import { scallopMeasures } from '../figure/measures';
+import { crownArc, scallopMeasures } from '../figure/measures';
 import { polar } from '../figure/plane';
 import type { Construction } from './construction';
 import { circleStep, locate, tally } from './layer-parts';
@@ -12,7 +12,9 @@ export function scallopSteps(guide: Construction, layer: SignLayer) {
   const { slate } = guide;
   const { rInner, rOuter } = layer;
   const places = placesOf(layer, guide.plan.symmetry);
-  const { rCenter, radius, rCusp, halfSpan } = scallopMeasures(layer);
+  const { half, rCenter, radius, deep, rFoot, footTurn } = scallopMeasures(layer);
+  // The pencil runs at least to the arc's foot, and until it points at the middle of the gap to its neighbour.
+  const span = Math.max(...[footTurn, half].map((turn) => crownArc(rCenter, radius, polar(rFoot, turn)).span));
   circleStep(guide, rOuter, 'Draw the outer circle', 'The crown of each scallop will touch it.');
   circleStep(guide, rInner, 'Draw the inner circle', 'It is the inner edge of the border.');
   circleStep(guide, rCenter, 'Draw the circle for the compass', 'The compass will stand on it to swing the scallops.');
@@ -46,7 +48,7 @@ export function scallopSteps(guide: Construction, layer: SignLayer) {
 
   const fresh = guide.drawEach(places, (place) => {
     const pin = pins.get(place)!;
-    slate.arc(pin, { center: pin.at, radius, from: place / RIM - halfSpan, span: 2 * halfSpan });
+    slate.arc(pin, { center: pin.at, radius, from: place / RIM - span / 2, span });
   });
   const [first] = fresh;
   if (first === undefined) return;
@@ -57,7 +59,10 @@ export function scallopSteps(guide: Construction, layer: SignLayer) {
     opening,
     words: say`${opening.words} Put the point on ${locate(guide, pins.get(first)!, rCenter, first)}. Swing an arc that
       bulges outward and just touches ${rOuter === 1 ? 'the rim' : say`the ${guide.length(rOuter)} circle`}. Do the same
-      from ${next} and so on round the board: ${tally(fresh, places, 'scallops')}. Each arc ends where it meets its
-      neighbour${rCusp === rInner ? ', on the inner circle' : ', after more than half a circle'}.`,
+      from ${next} and so on round the board: ${tally(fresh, places, 'scallops')}. ${
+        deep
+          ? 'End each arc where it touches its neighbour.'
+          : 'Carry both ends of each arc down across the inner circle.'
+      }`,
   });
 }

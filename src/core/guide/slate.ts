@@ -3,7 +3,7 @@ import type { Arc, Vec } from '../figure/plane';
 import type { ArcStroke, Element, MotifBox, Point, Stroke } from './step';
 
 /** Half the length of a short marking stroke. */
-export const TICK = 0.045;
+export const TICK = 0.065;
 
 /** One number for each place on the board. The odd offset keeps round coordinates away from a cell's edge. */
 const placeKey = (at: Vec) => Math.floor(at[0] * 1e7 + 0.3183) * 3e7 + Math.floor(at[1] * 1e7 + 0.3183);

@@ -46,6 +46,8 @@ export function starSteps(guide: Construction, layer: SignLayer) {
       ${locate(guide, first.valley, rValley, first.valleyPlace)}. Lay the straightedge through them and rule from one to
       the other. Then rule from ${first.valley} to the next tip, ${locate(guide, first.next, rOuter, first.nextPlace)}. Carry
       on round the board, tip to valley to tip:
-      ${tally(fresh, copies, 'points')}.${dip ? ' Lift the pencil wherever an edge passes inside the inner circle.' : ''}`,
+      ${tally(fresh, copies, 'points')}.${dip ? ' Lift the pencil wherever an edge passes inside the inner circle.' : ''}${
+        layer.accentSlot === null ? '' : ' The rays will part the two colours.'
+      }`,
   });
 }

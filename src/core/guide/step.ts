@@ -69,6 +69,8 @@ export interface ConstructionStep {
   /** The length to show large, with what it is. */
   headline: { label: string; length: string } | null;
   tool: Tool | null;
+  /** Earlier marks that the step uses, shown as dots because the text cannot name them all. */
+  spots: Vec[];
   centerPoint: string | null;
   throughPoints: [string, string] | null;
   /** The step's one compass opening, unrounded. Null when it draws no arc. */

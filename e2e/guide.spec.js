@@ -1,0 +1,98 @@
+import { busyDesign, design, layer } from '../test/designs';
+import { control, expect, openWith, press, test } from './support/app';
+import { addLayer, centreOf, drawing, readGuide, save, sheetsGone, startGuide, touch } from './support/steps';
+
+const atStep = (page, number) => expect(page.getByRole('heading', { name: `Step ${number} of` })).toBeVisible();
+
+test('the main job: design, save, restart, reopen, and follow the guide to the painted sign', async ({ page }) => {
+  await page.goto('/');
+  await press(page, 'New', '8');
+  await addLayer(page, 'Ring');
+  await addLayer(page, 'Rosette');
+  await press(page, 'Palette', 'Custom');
+  await page.getByLabel('Hex colour').fill(' 1f4c8f ');
+  await press(page, 'Close');
+  await save(page);
+  const designed = await drawing(page);
+  expect(designed.join()).toContain('#1F4C8F');
+
+  await page.goto('/');
+  await press(page, '8-point star');
+  expect(await drawing(page)).toEqual(designed);
+  await press(page, 'Paint it');
+  await page.getByLabel('Board diameter').fill('24"');
+  await expect(page.getByTestId('summary-first')).toContainText('12 in');
+  const total = Number(/\d+/.exec(await page.getByTestId('summary-steps').innerText()));
+  await press(page, 'Start');
+  const steps = await readGuide(page);
+  expect(steps).toHaveLength(total);
+  expect(steps.join()).toContain('Paint in blue (#1F4C8F)');
+  expect(await drawing(page, 'painted-sign')).toEqual(designed);
+});
+
+test('a point has one colour in the text and the drawing, and only named points are labelled', async ({ page }) => {
+  await openWith(
+    page,
+    [design(5, [layer('star'), layer('rosette', { rInner: 0.2, rOuter: 0.5 })])],
+    '/design/test/paint',
+  );
+  await startGuide(page, '60,4', 'cm');
+  const inks = (nodes) =>
+    [
+      ...new Set(
+        nodes
+          .filter((node) => /^[A-Z]/.test(node.textContent))
+          .map((node) => `${node.textContent} ${getComputedStyle(node).color}`),
+      ),
+    ].sort();
+  await readGuide(page, async () => {
+    const labelled = await page.getByTestId('point-label').locator('div').evaluateAll(inks);
+    expect(labelled).toEqual(await page.getByTestId('step-text').locator('span').evaluateAll(inks));
+  });
+});
+
+test('keys, swipes and the list move between steps, and the place survives a reload', async ({ page }) => {
+  await openWith(page, [busyDesign()], '/design/test/paint');
+  await startGuide(page, '23½', 'in');
+  await page.keyboard.press('ArrowRight');
+  await page.keyboard.press('ArrowRight');
+  await page.keyboard.press('ArrowLeft');
+  await atStep(page, 2);
+  for (const [testID, step] of [
+    ['guide-drawing', 3],
+    ['step-text', 4],
+  ]) {
+    const from = await centreOf(page.getByTestId(testID));
+    await touch(page, [[from, { ...from, x: from.x - 120 }]], { moves: 8 });
+    await atStep(page, step);
+  }
+  await press(page, 'Elements I.11');
+  await expect(page.getByRole('dialog')).toContainText(/square to it.*Why this step works.*IV\.6.*Source: Euclid/);
+  await press(page, 'Close');
+  await sheetsGone(page);
+  await press(page, 'All steps', '7. Step off one part in 8');
+  await atStep(page, 7);
+  await page.reload();
+  await atStep(page, 7);
+});
+
+test('a pinch zooms, and a drag then pans and does not turn the step', async ({ page }) => {
+  await openWith(page, [design(6, [layer('star')])], '/design/test/paint');
+  await startGuide(page, '60', 'cm');
+  const at = await centreOf(page.getByTestId('guide-drawing'));
+  const aside = (by) => ({ ...at, x: at.x + by });
+  await touch(
+    page,
+    [
+      [aside(-30), aside(-110)],
+      [aside(30), aside(110)],
+    ],
+    { moves: 10 },
+  );
+  await expect(control(page, 'Zoom out')).toBeVisible();
+  const centre = page.getByTestId('point-label').filter({ hasText: 'O' });
+  const before = await centre.boundingBox();
+  await touch(page, [[at, aside(-100)]], { moves: 10 });
+  await expect.poll(async () => (await centre.boundingBox()).x).toBeLessThan(before.x - 50);
+  await atStep(page, 1);
+});

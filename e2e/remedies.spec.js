@@ -1,0 +1,31 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { control, expect, press, test } from './support/app';
+
+const source = process.env.REMEDY_TEXTS || '../shared/sources/hohman.json';
+
+test('search ignores case and spaces, and has an empty state', async ({ page }) => {
+  await page.goto('/remedies');
+  await page.getByLabel('Search').fill('  PUMPKIN  ');
+  await expect(page.getByRole('button', { name: /^\d+\. / })).toHaveText([/Pumpkin molasses/]);
+  await page.getByLabel('Search').fill('zzzz');
+  await expect(page.getByText('No remedy found')).toBeVisible();
+  await press(page, 'Clear search');
+  await expect(control(page, '2. A bedtime habit against colds')).toBeVisible();
+});
+
+test('all 167 texts in the built app equal their source', async ({ page }) => {
+  test.skip(!existsSync(source), 'This build has no remedy texts');
+  const book = JSON.parse(readFileSync(source, 'utf8'));
+  expect(book).toHaveLength(167);
+  await page.goto('/remedies');
+  await page.getByLabel('Search').waitFor();
+  for (const { number, originalText } of book) {
+    await page.evaluate((path) => {
+      history.pushState(null, '', path);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, `/remedies/${number}`);
+    await page.getByRole('heading', { name: `Remedy ${number}`, exact: true }).waitFor();
+    const paragraphs = await page.getByTestId('remedy-text').last().locator('> *').allTextContents();
+    expect(paragraphs.join('\n\n')).toBe(originalText);
+  }
+});

@@ -1,0 +1,80 @@
+// Things that a user does, and what they can see, for the browser tests.
+import { readFileSync } from 'node:fs';
+import { control, expect, press } from './app';
+
+export const rows = (page) => page.getByTestId('layer-row');
+export const drawing = (page, testID = 'sign-canvas') =>
+  page
+    .getByTestId(testID)
+    .evaluate((node) => [...node.querySelectorAll('circle, path')].map((shape) => shape.outerHTML));
+export const stored = (page, key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name))?.data, key);
+export const savedDesigns = (page) =>
+  page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('design:'))
+      .map((key) => JSON.parse(localStorage.getItem(key)).data),
+  );
+
+/** Waits until no sheet is on its way in or out. */
+export const sheetsGone = (page) => expect(page.getByRole('dialog')).toHaveCount(0);
+
+export async function save(page) {
+  await sheetsGone(page);
+  await press(page, 'Save');
+  await expect(page.getByTestId('save-status')).toHaveText('Saved');
+}
+
+export async function addLayer(page, kind) {
+  await press(page, 'Add layer');
+  await page.getByRole('dialog').getByRole('button', { name: kind, exact: true }).click();
+  await sheetsGone(page);
+}
+
+export async function startGuide(page, diameter, unit) {
+  await page.getByLabel('Board diameter').fill(diameter);
+  await press(page, unit, 'Start');
+  await expect(page.getByTestId('step-text')).toBeVisible();
+}
+
+/** Presses Next to the end, and returns every instruction. `onStep` runs at each. */
+export async function readGuide(page, onStep = () => {}) {
+  const texts = [];
+  for (;;) {
+    await expect(page.getByRole('heading', { name: `Step ${texts.length + 1} of` })).toBeVisible();
+    texts.push((await page.getByTestId('step-text').innerText()).replace(/\s/g, ' '));
+    await onStep(texts.at(-1));
+    if (await control(page, 'Finish').isVisible()) return texts;
+    await press(page, 'Next');
+  }
+}
+
+export async function download(page, button) {
+  const [file] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
+  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
+}
+
+export async function centreOf(locator) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Real touches. Each finger goes from its first place to its second in `moves` moves, and `end` may be a cancel. */
+export async function touch(page, fingers, { moves = 0, end = 'touchEnd', hold = 0, beforeEnd } = {}) {
+  const devtools = await page.context().newCDPSession(page);
+  const send = (type, share) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: fingers.map(([from, to = from], id) => ({
+        id,
+        x: from.x + share * (to.x - from.x),
+        y: from.y + share * (to.y - from.y),
+      })),
+    });
+  await send('touchStart', 0);
+  await page.waitForTimeout(hold);
+  for (let move = 1; move <= moves; move++) await send('touchMove', move / moves);
+  await beforeEnd?.();
+  await devtools.send('Input.dispatchTouchEvent', { type: end, touchPoints: [] });
+  await devtools.detach();
+}

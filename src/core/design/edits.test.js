@@ -1,0 +1,54 @@
+import { busyDesign, design, layer } from '@/test/designs';
+import { visibleParts } from '../figure/visibility';
+import { applyEdit } from './edits';
+import { designFrom, firstStar } from './new-design';
+import { colorsOf, PALETTES } from './palettes';
+import { LAYER_KINDS, SYMMETRIES } from './schema';
+
+const after = (start, ...edits) => edits.reduce(applyEdit, start);
+const field = (name, value) => ({ type: 'field', id: 'layer-0', field: name, value });
+
+test('a new symmetry keeps scallops to a division and the parity of rotation', () => {
+  const { layers } = after(design(8, [layer('scallop', { rInner: 0.5, scallops: 24, rotationStep: 13 })]), {
+    type: 'symmetry',
+    symmetry: 5,
+  });
+  expect(layers[0]).toMatchObject({ scallops: 15, rotationStep: 1 });
+});
+
+test('the radii cannot cross, and a disc loses its hole', () => {
+  const ring = design(6, [layer('ring', { rInner: 0.4, rOuter: 0.6 })]);
+  expect(after(ring, field('rInner', 0.9)).layers[0].rInner).toBe(0.59);
+  expect(after(ring, field('rOuter', 0.1)).layers[0].rOuter).toBe(0.41);
+  expect(after(ring, field('kind', 'disc')).layers[0].rInner).toBe(0);
+});
+
+test('there is no 33rd layer', () => {
+  const full = busyDesign(32);
+  expect(after(full, { type: 'add', id: 'x', kind: 'star' }, { type: 'duplicate', id: 'y', of: 'layer-0' })).toBe(full);
+});
+
+test('a custom colour starts from the palette in use, and survives a visit to another', () => {
+  const mixed = after(
+    designFrom(firstStar(6)),
+    { type: 'palette', paletteId: 'oak-leaf' },
+    { type: 'color', slot: 1, hex: '#123456' },
+  );
+  expect(colorsOf(mixed)).toEqual(PALETTES[4].colors.with(1, '#123456'));
+  const back = after(mixed, { type: 'palette', paletteId: 'barn-red' }, { type: 'palette', paletteId: null });
+  expect(colorsOf(back)).toEqual(colorsOf(mixed));
+});
+
+test.each(SYMMETRIES)('a second layer added to a new %i-fold star shows, and so does the star', (symmetry) => {
+  for (const first of LAYER_KINDS) {
+    for (const second of LAYER_KINDS) {
+      const added = after(
+        designFrom(firstStar(symmetry)),
+        { type: 'add', id: 'a', kind: first },
+        { type: 'add', id: 'b', kind: second },
+      );
+      const showing = visibleParts(added).filter(({ parts }) => parts.includes('fill'));
+      expect(showing.map(({ layer: { id } }) => id)).toEqual(expect.arrayContaining(['layer-0', 'b']));
+    }
+  }
+});

@@ -1,0 +1,180 @@
+import * as fc from 'fast-check';
+import { anyDesign, seeded } from '@/test/arbitraries';
+import { design, layer } from '@/test/designs';
+import { applyEdit } from './edits';
+import * as h from './history';
+import { designSchema, LAYER_KINDS, MOTIF_KINDS, SYMMETRIES } from './schema';
+
+const start = () => h.openHistory(design(8, [layer('ring', { rInner: 0.8 }), layer('star')]));
+const depth = (value) => ({ type: 'field', id: 'layer-1', field: 'depth', value });
+const rename = (name) => ({ type: 'name', name });
+const run = (history, ...steps) =>
+  steps.reduce((state, step) => (step.type ? h.commit(state, step) : step(state)), history);
+const previewing = (edit) => (state) => h.preview(state, edit);
+
+test('101 edits keep exactly 100, and the lost saved state still counts as saved', () => {
+  const edited = run(start(), ...Array.from({ length: 101 }, (_, i) => rename(`Name ${i}`)));
+  const undone = run(edited, ...Array(150).fill(h.undo));
+  expect([edited.index, undone.index, h.presentOf(undone).name]).toEqual([100, 0, 'Name 0']);
+  expect(h.isUnsaved(undone)).toBe(true);
+  expect(h.isUnsaved(run(undone, rename('Test star')))).toBe(false);
+});
+
+test('a drag is one entry, and one that is cancelled or comes home is none and keeps redo', () => {
+  const withRedo = run(start(), rename('Other'), h.undo);
+  const dragged = run(withRedo, h.beginDrag, previewing(depth(0.2)), previewing(depth(0.3)));
+  expect(run(dragged, h.endDrag).entries.map(({ edit }) => edit)).toEqual([null, depth(0.3)]);
+  expect(run(dragged, h.cancelDrag).entries).toBe(withRedo.entries);
+  expect(run(dragged, previewing(depth(0.5)), h.endDrag).entries).toBe(withRedo.entries);
+});
+
+test('Undo during a drag takes back the drag alone, and the rest of it is ignored', () => {
+  const state = run(
+    start(),
+    rename('Kept'),
+    h.beginDrag,
+    previewing(depth(0.2)),
+    h.undo,
+    previewing(depth(0.3)),
+    h.endDrag,
+  );
+  expect(state.entries).toHaveLength(2);
+  expect(h.shownOf(state)).toMatchObject({ name: 'Kept', layers: [{}, { depth: 0.5 }] });
+});
+
+test('Undo selects the layer concerned, or else what was selected before', () => {
+  const onRing = h.select(start(), 'layer-0');
+  expect(run(onRing, depth(0.2), (state) => h.select(state, 'layer-0'), h.undo).selected).toBe('layer-1');
+  expect(run(onRing, { type: 'delete', id: 'layer-1' }, h.undo).selected).toBe('layer-1');
+  const added = run(onRing, { type: 'add', id: 'new', kind: 'disc' });
+  expect([run(added, h.undo).selected, run(added, h.undo, h.redo).selected]).toEqual(['layer-0', 'new']);
+});
+
+const slot = fc.integer({ min: 0, max: 4 });
+const fraction = fc.integer({ min: -10, max: 110 }).map((n) => n / 100);
+const FIELDS = {
+  kind: fc.constantFrom(...LAYER_KINDS),
+  visible: fc.boolean(),
+  rInner: fraction,
+  rOuter: fraction,
+  depth: fraction,
+  motifScale: fraction,
+  multiplier: fc.constantFrom(1, 2),
+  scallops: fc.nat(80),
+  motifKind: fc.constantFrom(null, ...MOTIF_KINDS),
+  rotationStep: fc.nat(3),
+  fillSlot: slot,
+  strokeSlot: fc.option(slot),
+  accentSlot: fc.option(slot),
+};
+const typed = (type, fields = {}) =>
+  fc.record({ type: fc.constant(type), pick: fc.nat(40), ...fields }, { noNullPrototype: true });
+const anyEdit = fc.oneof(
+  ...Object.entries(FIELDS).map(([field, value]) => typed('field', { field: fc.constant(field), value })),
+  typed('add', { kind: FIELDS.kind }),
+  typed('duplicate'),
+  typed('delete'),
+  typed('move', { to: fc.nat(8) }),
+  typed('symmetry', { symmetry: fc.constantFrom(...SYMMETRIES) }),
+  typed('palette', { paletteId: fc.constantFrom(null, 'barn-red', 'oak-leaf') }),
+  typed('color', { slot, hex: fc.constantFrom('#112233', '#B3261E') }),
+  typed('name', { name: fc.constantFrom('One', 'Two') }),
+);
+const anyAction = fc.record({
+  does: fc.constantFrom(
+    'commit',
+    'commit',
+    'commit',
+    'beginDrag',
+    'preview',
+    'preview',
+    'endDrag',
+    'cancelDrag',
+    'undo',
+    'undo',
+    'redo',
+    'jump',
+    'save',
+  ),
+  edit: anyEdit,
+});
+
+/** Aims a random edit at a layer that the design has. */
+function aimed({ pick, ...edit }, { layers }, serial) {
+  const id = layers[pick % layers.length]?.id ?? 'none';
+  if (edit.type === 'add' || edit.type === 'duplicate')
+    return { ...edit, id: `new-${serial}`, ...(edit.kind ? {} : { of: id }) };
+  return ['field', 'delete', 'move'].includes(edit.type) ? { ...edit, id } : edit;
+}
+
+/** Two plain lists, and designs compared as JSON. */
+class Model {
+  past = [];
+  future = [];
+  dragging = false;
+  previewed = null;
+  constructor(opened) {
+    this.present = this.saved = opened;
+  }
+  differs = (other) => JSON.stringify(other) !== JSON.stringify(this.present);
+  stopDrag = () => ([this.dragging, this.previewed] = [false, null]);
+  push(next) {
+    if (!this.differs(next)) return;
+    [this.past, this.present, this.future] = [[...this.past, this.present].slice(-100), next, []];
+    this.stopDrag();
+  }
+  step(from, to) {
+    if (from.length === 0) return;
+    to.push(this.present);
+    this.present = from.pop();
+  }
+  travel(from, to) {
+    if (!this.previewed || !this.differs(this.previewed)) this.step(from, to);
+    this.stopDrag();
+  }
+  commit = (edit) => this.push(applyEdit(this.present, edit));
+  beginDrag = () => ([this.dragging, this.previewed] = [true, null]);
+  preview = (edit) => this.dragging && (this.previewed = applyEdit(this.present, edit));
+  endDrag = () => (this.push(this.previewed ?? this.present), this.stopDrag());
+  cancelDrag = this.stopDrag;
+  undo = () => this.travel(this.past, this.future);
+  redo = () => this.travel(this.future, this.past);
+  save = () => (this.saved = this.present);
+  jump(index) {
+    while (this.past.length > index) this.step(this.past, this.future);
+    while (this.past.length < index) this.step(this.future, this.past);
+    this.stopDrag();
+  }
+}
+
+test('1,000 random sequences agree with a naive list model', () => {
+  const actions = fc.array(anyAction, { minLength: 10, maxLength: 50 });
+  const agrees = (opened, sequence) => {
+    let state = h.openHistory(opened);
+    const model = new Model(opened);
+    sequence.forEach(({ does, edit }, serial) => {
+      const given = does === 'jump' ? edit.pick % state.entries.length : aimed(edit, model.present, serial);
+      model[does](given);
+      state = does === 'save' ? h.markSaved(state, h.presentOf(state)) : h[does](state, given);
+
+      const settled = h.cancelDrag(state);
+      const there = [h.presentOf(state), h.shownOf(state), state.index, state.entries.length, h.isUnsaved(state)];
+      const count = model.past.length + 1 + model.future.length;
+      const here = [
+        model.present,
+        model.previewed ?? model.present,
+        model.past.length,
+        count,
+        model.differs(model.saved),
+      ];
+      const faults = {
+        model: JSON.stringify(there) !== JSON.stringify(here),
+        schema: !designSchema.safeParse(h.shownOf(state)).success,
+        undoThenRedo: state.index > 0 && h.presentOf(h.redo(h.undo(settled))) !== h.presentOf(state),
+        selection: state.selected !== null && !h.presentOf(state).layers.some(({ id }) => id === state.selected),
+      };
+      expect(Object.keys(faults).filter((name) => faults[name])).toHaveLength(0);
+    });
+  };
+  fc.assert(fc.property(anyDesign(3), actions, agrees), seeded(1000));
+});
