@@ -5,6 +5,7 @@ import { Provider } from 'jotai';
 import { Linking } from 'react-native';
 import { App } from '@/app/App';
 import { resetDevice } from './device';
+import { labelled } from './labels';
 
 /** Lets time pass in two halves, since React draws what the first half set off only when that half ends. */
 export async function settle(ms = 1000) {
@@ -26,7 +27,7 @@ export async function launch(path) {
 /** Presses the topmost control with this label. A tab's role is "button" on iOS and "tab" on Android. */
 export async function press(...names) {
   for (const name of names) {
-    fireEvent.press(screen.getAllByRole(/^(button|tab|radio|link|switch)$/, { name }).at(-1));
+    fireEvent.press(screen.getAllByRole(/^(button|tab|radio|link|switch)$/, { name: labelled(name) }).at(-1));
     await settle();
   }
 }

@@ -2,6 +2,7 @@
 import { test as base, expect } from '@playwright/test';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
+import { labelled } from '../../test/labels';
 
 export { expect };
 
@@ -19,7 +20,10 @@ export const test = base.extend({
   page: async ({ page, site }, provide) => {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
-    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on(
+      'console',
+      (message) => message.type() === 'error' && faults.push(`${message.text()} ${message.location().url}`),
+    );
     page.on('request', (request) => {
       const url = request.url();
       if (url.startsWith('http') && !url.startsWith(site)) faults.push(`outside request: ${url}`);
@@ -30,12 +34,10 @@ export const test = base.extend({
 });
 
 /** The topmost control with this label. */
-export const control = (page, name) =>
-  ['tab', 'radio', 'link', 'switch']
-    .reduce(
-      (any, role) => any.or(page.getByRole(role, { name, exact: true })),
-      page.getByRole('button', { name, exact: true }),
-    )
+export const control = (page, label) =>
+  ['button', 'tab', 'radio']
+    .map((role) => page.getByRole(role, { name: labelled(label) }))
+    .reduce((some, more) => some.or(more))
     .last();
 
 export async function press(page, ...names) {

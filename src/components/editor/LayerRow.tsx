@@ -32,6 +32,9 @@ export const LayerRow = memo(function LayerRow({ layer, name, symmetry, colors, 
     }),
     [colors, layer, symmetry],
   );
+  const detail = visible
+    ? t('editor.reach', { from: Math.round(rInner * 100), to: Math.round(rOuter * 100) })
+    : t('editor.hidden');
   return (
     <View testID="layer-row" className="pb-1.5">
       <View
@@ -39,7 +42,7 @@ export const LayerRow = memo(function LayerRow({ layer, name, symmetry, colors, 
       >
         <Pressable
           role="button"
-          aria-label={name}
+          aria-label={`${name}, ${detail}`}
           accessibilityState={{ selected: highlighted }}
           onPress={() => editor.openLayer(id)}
           className="min-h-[52px] flex-1 flex-row items-center gap-3 px-2 active:opacity-60"
@@ -52,9 +55,7 @@ export const LayerRow = memo(function LayerRow({ layer, name, symmetry, colors, 
               {name}
             </Text>
             <Text variant="small" tone="secondary" selectable={false}>
-              {visible
-                ? t('editor.reach', { from: Math.round(rInner * 100), to: Math.round(rOuter * 100) })
-                : t('editor.hidden')}
+              {detail}
             </Text>
           </View>
         </Pressable>

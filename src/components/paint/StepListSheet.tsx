@@ -37,7 +37,6 @@ export function StepListSheet({ visible, steps, current, onChoose, onClose }: St
                 badge={index + 1}
                 title={title}
                 detail={propositionRef ?? undefined}
-                aria-label={t('steps.row', { step: index + 1, title })}
                 current={index === current}
                 onPress={() => onChoose(index)}
               />

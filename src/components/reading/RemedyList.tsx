@@ -49,7 +49,6 @@ export function RemedyList() {
           <Row
             badge={number}
             title={title}
-            aria-label={t('remedies.row', { number, title })}
             className="mb-2"
             onPress={() => routes.navigate('RemedyEntry', { number: `${number}` })}
           />

@@ -14,8 +14,7 @@ export function Row({ title, detail, badge, current, disabled, className = '', .
   return (
     <Pressable
       role="button"
-      aria-label={title}
-      accessibilityHint={detail}
+      aria-label={[typeof badge === 'number' ? `${badge}. ${title}` : title, detail].filter(Boolean).join(', ')}
       accessibilityState={{ selected: current }}
       disabled={disabled}
       className={`flex-row items-center gap-3 rounded-xl border bg-surface p-3 active:bg-background ${current ? 'border-primary' : 'border-border'} ${disabled ? 'opacity-40' : ''} ${className}`}
