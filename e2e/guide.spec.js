@@ -46,7 +46,7 @@ test('a point has one colour in the text and the drawing, and only named points 
       ),
     ].sort();
   await readGuide(page, async () => {
-    const labelled = await page.getByTestId('point-label').locator('div').evaluateAll(inks);
+    const labelled = await page.getByTestId('point-label').evaluateAll(inks);
     expect(labelled).toEqual(await page.getByTestId('step-text').locator('span').evaluateAll(inks));
   });
 });

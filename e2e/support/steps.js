@@ -59,22 +59,24 @@ export async function centreOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Real touches. Each finger goes from its first place to its second in `moves` moves, and `end` may be a cancel. */
+const sessions = new WeakMap();
+
+/** Sends real touch events, with a place for each finger. */
+export async function fingerOn(page) {
+  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
+  const devtools = sessions.get(page);
+  return (type, ...places) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: places.map((place, id) => ({ id, ...place })) });
+}
+
+/** Each finger goes from its first place to its second in `moves` moves, and `end` may be a cancel. */
 export async function touch(page, fingers, { moves = 0, end = 'touchEnd', hold = 0, beforeEnd } = {}) {
-  const devtools = await page.context().newCDPSession(page);
-  const send = (type, share) =>
-    devtools.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: fingers.map(([from, to = from], id) => ({
-        id,
-        x: from.x + share * (to.x - from.x),
-        y: from.y + share * (to.y - from.y),
-      })),
-    });
-  await send('touchStart', 0);
+  const send = await fingerOn(page);
+  const at = (share) =>
+    fingers.map(([from, to = from]) => ({ x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) }));
+  await send('touchStart', ...at(0));
   await page.waitForTimeout(hold);
-  for (let move = 1; move <= moves; move++) await send('touchMove', move / moves);
+  for (let move = 1; move <= moves; move++) await send('touchMove', ...at(move / moves));
   await beforeEnd?.();
-  await devtools.send('Input.dispatchTouchEvent', { type: end, touchPoints: [] });
-  await devtools.detach();
+  await send(end);
 }

@@ -1,10 +1,10 @@
 // The open design. Each Editor screen has a jotai store of its own, so its history starts fresh.
-import { atom, createStore, useAtomValue, useStore, type Atom } from 'jotai';
-import { useMemo } from 'react';
+import { atom, createStore, useAtomValue, useStore } from 'jotai';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import type { Edit } from '@/src/core/design/edits';
 import * as history from '@/src/core/design/history';
 import type { History } from '@/src/core/design/history';
-import type { Design } from '@/src/core/design/schema';
+import type { Design, Layer } from '@/src/core/design/schema';
 
 export type EditorSheet = 'add' | 'layer' | 'palette' | 'symmetry' | 'history' | 'rename' | 'export';
 
@@ -19,33 +19,38 @@ const historyAtom = atom((get) => get(openedAtom)!);
 const sheetAtom = atom<EditorSheet | null>(null);
 const travelAtom = atom<Travel | null>(null);
 
-const derived = <T>(pick: (state: History) => T): Atom<T> => atom((get) => pick(get(historyAtom)));
-const shownAtom = derived(history.shownOf);
-const presentAtom = derived(history.presentOf);
-const unsavedAtom = derived(history.isUnsaved);
-const selectedAtom = derived((state) => state.selected);
-const entriesAtom = derived((state) => state.entries);
-const indexAtom = derived((state) => state.index);
-
 export function createEditorStore(design: Design) {
   const store = createStore();
   store.set(openedAtom, history.openHistory(design));
   return store;
 }
 
+/**
+ * One value of the history, so that an edit redraws only what shows it. Unlike useAtomValue, this redraws
+ * within the frame of the touch. `pick` must not make a new object.
+ */
+export function useHistoryValue<T>(pick: (state: History) => T): T {
+  const store = useStore();
+  const subscribe = useCallback((onChange: () => void) => store.sub(historyAtom, onChange), [store]);
+  return useSyncExternalStore(subscribe, () => pick(store.get(historyAtom)));
+}
+
 /** The design as last committed. It does not change during a drag. */
-export const usePresent = () => useAtomValue(presentAtom);
-/** The design with any drag's preview. */
-export const useShown = () => useAtomValue(shownAtom);
-export const useUnsaved = () => useAtomValue(unsavedAtom);
-export const useSelected = () => useAtomValue(selectedAtom);
+export const usePresent = () => useHistoryValue(history.presentOf);
+export const useUnsaved = () => useHistoryValue(history.isUnsaved);
 export const useOpenSheet = () => useAtomValue(sheetAtom);
 export const useTravel = () => useAtomValue(travelAtom);
-export const useEntries = () => ({ entries: useAtomValue(entriesAtom), index: useAtomValue(indexAtom) });
 
-/** One value of the shown design, so that a drag redraws only the control that it moves. `pick` must be stable. */
-export const useShownValue = <T>(pick: (design: Design) => T) =>
-  useAtomValue(useMemo(() => atom((get) => pick(get(shownAtom))), [pick]));
+/** One value of the design as shown, which includes any drag's preview. */
+export const useShown = <T>(pick: (design: Design) => T) => useHistoryValue((state) => pick(history.shownOf(state)));
+
+/** One value of the selected layer as shown, or undefined when none is selected. */
+export const useSelectedLayer = <T>(pick: (layer: Layer, design: Design) => T) =>
+  useHistoryValue((state) => {
+    const design = history.shownOf(state);
+    const layer = design.layers.find(({ id }) => id === state.selected);
+    return layer && pick(layer, design);
+  });
 
 /** Everything that changes the open design. The object is stable, and using it subscribes to nothing. */
 export function useEditor() {
@@ -56,7 +61,7 @@ export function useEditor() {
       const to = step(from);
       store.set(openedAtom, to);
       const layerGone = !history.presentOf(to).layers.some(({ id }) => id === from.selected);
-      if (store.get(sheetAtom) === 'layer' && (layerGone || !to.selected)) store.set(sheetAtom, null);
+      if (store.get(sheetAtom) === 'layer' && layerGone) store.set(sheetAtom, null);
       return { from, to };
     };
     const travel = (step: (state: History) => History) => {
@@ -64,7 +69,7 @@ export function useEditor() {
       if (moved.from.index !== moved.to.index) store.set(travelAtom, moved);
     };
     return {
-      present: () => store.get(presentAtom),
+      present: () => history.presentOf(store.get(historyAtom)),
       commit: (edit: Edit) => void change((state) => history.commit(state, edit)),
       beginDrag: () => void change(history.beginDrag),
       preview: (edit: Edit) => void change((state) => history.preview(state, edit)),

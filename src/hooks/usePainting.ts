@@ -1,5 +1,6 @@
-import { atom, useAtom } from 'jotai';
-import { useCallback, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { atom, useSetAtom, useStore } from 'jotai';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { sameContent } from '@/src/core/design/edits';
 import type { Design } from '@/src/core/design/schema';
 import { buildGuide, geometryOf } from '@/src/core/guide/guide';
@@ -33,7 +34,15 @@ export const usePaintJob = (id: string) => useLoadedOnce(useCallback(() => loadJ
 const positionsAtom = atom<Record<string, { session: PaintSession; written: boolean }>>({});
 
 export function usePosition({ design, session: record }: PaintJob) {
-  const [positions, setPositions] = useAtom(positionsAtom);
+  const store = useStore();
+  const setPositions = useSetAtom(positionsAtom);
+  // Paint Setup lies under the steps, and need not be redrawn at each one.
+  const focused = useIsFocused();
+  const subscribe = useCallback(
+    (onChange: () => void) => (focused ? store.sub(positionsAtom, onChange) : () => {}),
+    [focused, store],
+  );
+  const positions = useSyncExternalStore(subscribe, () => store.get(positionsAtom));
   const geometry = useMemo(() => geometryOf(design), [design]);
   const session = positions[design.id]?.session ?? dataOf(record);
   const reshaped = !!session && session.geometry !== geometry;

@@ -1,7 +1,7 @@
 import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { SignPicture } from '@/src/components/sign/SignPicture';
+import { SignFrame, SignPaths } from '@/src/components/sign/SignPicture';
 import { Square } from '@/src/components/ui/Square';
 import { Text } from '@/src/components/ui/Text';
 import { useEditName } from '@/src/hooks/useEditName';
@@ -10,11 +10,19 @@ import { useFingerTaps } from '@/src/hooks/useFingerTaps';
 
 const SHOWN_FOR_MS = 2500;
 
+const LivePaths = () => <SignPaths sign={useShown((design) => design)} />;
+
 function LiveSign({ size }: { size: number }) {
   const { t } = useTranslation();
-  const design = useShown();
-  const label = t('editor.canvas', { name: design.name, symmetry: design.symmetry });
-  return <SignPicture testID="sign-canvas" sign={design} size={size} label={label} />;
+  const label = t('editor.canvas', {
+    name: useShown(({ name }) => name),
+    symmetry: useShown(({ symmetry }) => symmetry),
+  });
+  return (
+    <SignFrame testID="sign-canvas" size={size} label={label}>
+      <LivePaths />
+    </SignFrame>
+  );
 }
 
 /** Shows and speaks what was just undone or redone. */

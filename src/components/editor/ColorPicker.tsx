@@ -4,7 +4,7 @@ import { Field } from '@/src/components/ui/Field';
 import { Slider } from '@/src/components/ui/Slider';
 import { fromHsl, parseHex, toHsl, type Hsl } from '@/src/core/design/color';
 import { colorsOf, type Slot } from '@/src/core/design/palettes';
-import { useEditor, useShownValue } from '@/src/hooks/useEditor';
+import { useEditor, useShown } from '@/src/hooks/useEditor';
 import { useDragEdit } from './useDragEdit';
 
 /** Each slider's last value, and what that is in the colour's own terms. */
@@ -52,7 +52,7 @@ function Channel({ slot, channel, hsl, onMix }: ChannelProps) {
 export function ColorPicker({ slot }: { slot: Slot }) {
   const { t } = useTranslation();
   const editor = useEditor();
-  const hex = useShownValue(useCallback((design) => colorsOf(design)[slot].toUpperCase(), [slot]));
+  const hex = useShown((design) => colorsOf(design)[slot].toUpperCase());
   // Both hold only while they still describe the colour. A grey has no hue of its own, so the sliders remember theirs.
   const [typed, setTyped] = useState<{ text: string; over: string } | null>(null);
   const [mixed, setMixed] = useState<Hsl | null>(null);

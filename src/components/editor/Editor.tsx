@@ -1,5 +1,5 @@
 import { Provider } from 'jotai';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
 import { DesignGate } from '@/src/components/designs/DesignGate';
@@ -9,7 +9,7 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { Notice } from '@/src/components/ui/Notice';
 import { Page } from '@/src/components/ui/Page';
 import { Text } from '@/src/components/ui/Text';
-import { createEditorStore, useEditor, useOpenSheet, usePresent } from '@/src/hooks/useEditor';
+import { createEditorStore, useEditor, useOpenSheet, useShown } from '@/src/hooks/useEditor';
 import { useOpening, useSaving, type Opened, type Saving } from '@/src/hooks/useSaving';
 import { useSplit } from '@/src/hooks/useSplit';
 import { keys } from '@/src/services/storage/records';
@@ -22,7 +22,7 @@ import { Toolbar } from './Toolbar';
 function Title({ saving }: { saving: Saving }) {
   const { t } = useTranslation();
   const editor = useEditor();
-  const { name } = usePresent();
+  const name = useShown((design) => design.name);
   const status = t(saving.unsaved ? 'editor.unsaved' : saving.stored ? 'editor.saved' : 'editor.neverSaved');
   return (
     <Pressable
@@ -46,11 +46,13 @@ function Title({ saving }: { saving: Saving }) {
 
 /** The tools and layers, which an open sheet covers. */
 function Panel({ saving }: { saving: Saving }) {
+  // The sign is on screen before its layers are listed.
+  const listed = useDeferredValue(true, false);
   const covered = useOpenSheet() !== null;
   return (
     <View aria-hidden={covered} className={`flex-1 ${covered ? 'web:invisible' : ''}`}>
       <Toolbar />
-      <LayerList />
+      {listed ? <LayerList /> : <View className="flex-1" />}
       <SaveBar saving={saving} />
     </View>
   );

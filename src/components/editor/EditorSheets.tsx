@@ -13,7 +13,14 @@ import { newId } from '@/src/core/design/ids';
 import { layerName } from '@/src/core/design/layer-names';
 import { newLayer } from '@/src/core/design/new-design';
 import { LAYER_KINDS, MAX_LAYERS } from '@/src/core/design/schema';
-import { useEditor, useOpenSheet, usePresent, useSelected, type EditorSheet } from '@/src/hooks/useEditor';
+import {
+  useEditor,
+  useOpenSheet,
+  usePresent,
+  useSelectedLayer,
+  useShown,
+  type EditorSheet,
+} from '@/src/hooks/useEditor';
 import { useRoutes } from '@/src/hooks/useRoutes';
 import { HistoryList } from './HistoryList';
 import { LayerFields } from './LayerFields';
@@ -51,6 +58,8 @@ function AddLayer() {
   );
 }
 
+const ExportPresent = () => <ExportOptions design={usePresent()} />;
+
 interface PanelSheetProps {
   name: EditorSheet;
   title: string;
@@ -61,7 +70,7 @@ interface PanelSheetProps {
 function PanelSheet({ name, ...rest }: PanelSheetProps) {
   const editor = useEditor();
   const visible = useOpenSheet() === name;
-  const actions = name !== 'export' && <UndoButtons as={IconButton} />;
+  const actions = <UndoButtons as={IconButton} />;
   return (
     <DockedSheet
       visible={visible}
@@ -78,24 +87,24 @@ export const EditorSheets = memo(function EditorSheets() {
   const { t } = useTranslation();
   const routes = useRoutes();
   const editor = useEditor();
-  const design = usePresent();
-  const selected = useSelected();
-  const layer = design.layers.find(({ id }) => id === selected);
+  const name = useShown((design) => design.name);
+  const symmetry = useShown((design) => design.symmetry);
+  const layerTitle = useSelectedLayer((layer, { layers }) => layerName(layer, layers));
   return (
     <>
       <PanelSheet name="add" title={t('editor.addLayer')} icon="add-circle">
         <AddLayer />
       </PanelSheet>
-      <PanelSheet name="layer" title={layer ? layerName(layer, design.layers) : ''} icon="layers">
-        {layer && <LayerFields design={design} layer={layer} />}
+      <PanelSheet name="layer" title={layerTitle ?? ''} icon="layers">
+        <LayerFields />
       </PanelSheet>
       <PanelSheet name="palette" title={t('editor.palette')} icon="color-palette">
-        <PaletteFields design={design} />
+        <PaletteFields />
       </PanelSheet>
       <PanelSheet name="symmetry" title={t('editor.symmetry')} icon="aperture">
         <SymmetryPicker
-          current={design.symmetry}
-          onChoose={(symmetry) => editor.commit({ type: 'symmetry', symmetry })}
+          current={symmetry}
+          onChoose={(next) => editor.commit({ type: 'symmetry', symmetry: next })}
           onWhy={() => (editor.closeSheet(), routes.navigate('Article', { id: POLYGON_ARTICLE }))}
         />
       </PanelSheet>
@@ -104,13 +113,13 @@ export const EditorSheets = memo(function EditorSheets() {
       </PanelSheet>
       <PanelSheet name="rename" title={t('designs.rename')} icon="pencil">
         <RenameForm
-          key={design.name}
-          name={design.name}
-          onRename={(name) => (editor.commit({ type: 'name', name }), editor.closeSheet())}
+          key={name}
+          name={name}
+          onRename={(next) => (editor.commit({ type: 'name', name: next }), editor.closeSheet())}
         />
       </PanelSheet>
       <PanelSheet name="export" title={t('editor.export')} icon="share-outline">
-        <ExportOptions design={design} />
+        <ExportPresent />
       </PanelSheet>
     </>
   );

@@ -4,14 +4,15 @@ import { Pressable } from 'react-native';
 import { SignPicture } from '@/src/components/sign/SignPicture';
 import { Text } from '@/src/components/ui/Text';
 import { useEditName } from '@/src/hooks/useEditName';
-import { useEditor, useEntries } from '@/src/hooks/useEditor';
+import { useEditor, useHistoryValue } from '@/src/hooks/useEditor';
 
 /** Every kept state, newest first. Those after the present one can still be redone. */
 export function HistoryList() {
   const { t } = useTranslation();
   const editor = useEditor();
   const nameOf = useEditName();
-  const { entries, index: present } = useEntries();
+  const entries = useHistoryValue((state) => state.entries);
+  const present = useHistoryValue((state) => state.index);
   const newestFirst = entries.map((entry, index) => ({ entry, index })).reverse();
   return (
     <FlashList

@@ -6,7 +6,7 @@ import { Notice } from '@/src/components/ui/Notice';
 import { Slider } from '@/src/components/ui/Slider';
 import { Text } from '@/src/components/ui/Text';
 import { ToolButton } from '@/src/components/ui/ToolButton';
-import { stackOf, type Edit, type LayerField } from '@/src/core/design/edits';
+import { stackOf, type Edit } from '@/src/core/design/edits';
 import { newId } from '@/src/core/design/ids';
 import { colorsOf, SLOTS } from '@/src/core/design/palettes';
 import {
@@ -17,11 +17,13 @@ import {
   MOTIF_SCALE,
   SCALLOPS_PER_DIVISION,
 } from '@/src/core/design/schema';
-import type { Design, Layer } from '@/src/core/design/schema';
+import type { Layer } from '@/src/core/design/schema';
 import { copiesOf } from '@/src/core/figure/measures';
-import { useEditor, useShownValue } from '@/src/hooks/useEditor';
+import { useEditor, useSelectedLayer, useShown } from '@/src/hooks/useEditor';
 import { SlotPicker } from './SlotPicker';
 import { useDragEdit } from './useDragEdit';
+
+// Each control watches its own field, so an edit or an Undo redraws that control alone.
 
 const RANGES = { rInner: { min: 0, max: 0.99 }, rOuter: { min: 0.01, max: 1 }, depth: DEPTH, motifScale: MOTIF_SCALE };
 const SLOTS_OR_NONE = [...SLOTS, null];
@@ -29,15 +31,13 @@ const percent = (fraction: number) => Math.round(fraction * 100);
 
 function FieldSlider({ id, field }: { id: string; field: keyof typeof RANGES }) {
   const { t } = useTranslation();
-  const value = useShownValue(
-    useCallback(({ layers }) => layers.find((layer) => layer.id === id)?.[field] ?? 0, [field, id]),
-  );
+  const value = useSelectedLayer((layer) => percent(layer[field])) ?? 0;
   const actions = useDragEdit(useCallback((to) => ({ type: 'field', id, field, value: to / 100 }), [field, id]));
   const { min, max } = RANGES[field];
   return (
     <Slider
       label={t(`fields.${field}`)}
-      value={percent(value)}
+      value={value}
       min={percent(min)}
       max={percent(max)}
       suffix="%"
@@ -46,16 +46,71 @@ function FieldSlider({ id, field }: { id: string; field: keyof typeof RANGES }) 
   );
 }
 
-interface LayerFieldsProps {
-  design: Design;
-  layer: Layer;
-}
-
-function LayerTools({ design, layer }: LayerFieldsProps) {
+function FieldSlots({ id, field }: { id: string; field: 'fillSlot' | 'accentSlot' | 'strokeSlot' }) {
   const { t } = useTranslation();
   const { commit } = useEditor();
-  const { id } = layer;
-  const [at, count] = [stackOf(design).indexOf(layer), design.layers.length];
+  return (
+    <SlotPicker
+      label={t(`fields.${field}`)}
+      colors={useShown(colorsOf)}
+      options={field === 'fillSlot' ? SLOTS : SLOTS_OR_NONE}
+      value={useSelectedLayer((layer) => layer[field]) ?? null}
+      onChange={(value) => commit({ type: 'field', id, field, value } as Edit)}
+    />
+  );
+}
+
+type Chosen = 'kind' | 'motifKind' | 'multiplier' | 'scallops';
+
+interface FieldChoicesProps<F extends Chosen> {
+  id: string;
+  field: F;
+  options: { value: Layer[F]; label: string }[];
+}
+
+function FieldChoices<F extends Chosen>({ id, field, options }: FieldChoicesProps<F>) {
+  const { t } = useTranslation();
+  const { commit } = useEditor();
+  const name: Chosen = field;
+  const chosen = useSelectedLayer((layer) => layer[field]);
+  return (
+    <Choices
+      label={t(`fields.${name}`)}
+      options={options}
+      value={chosen}
+      onChange={(value) => commit({ type: 'field', id, field, value } as Edit)}
+    />
+  );
+}
+
+/** Only the parity of the rotation shows: on the division points, or between them. */
+function Rotation({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const { commit } = useEditor();
+  const parity = useSelectedLayer((layer) => Math.abs(layer.rotationStep % 2)) ?? 0;
+  const idle = useSelectedLayer((layer, { symmetry }) => copiesOf(layer, symmetry) % (2 * symmetry) === 0);
+  return (
+    <>
+      <Choices
+        label={t('fields.rotationStep')}
+        options={[t('fields.onPoints'), t('fields.betweenPoints')].map((label, value) => ({ label, value }))}
+        value={parity}
+        onChange={(value) => value !== parity && commit({ type: 'field', id, field: 'rotationStep', value })}
+      />
+      {idle && (
+        <Text variant="small" tone="secondary">
+          {t('fields.noRotation')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function LayerTools({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const { commit } = useEditor();
+  const at = useSelectedLayer((layer, design) => stackOf(design).indexOf(layer)) ?? 0;
+  const count = useShown(({ layers }) => layers.length);
   return (
     <>
       <View className="flex-row rounded-xl border border-border bg-surface">
@@ -84,32 +139,21 @@ function LayerTools({ design, layer }: LayerFieldsProps) {
   );
 }
 
-/** The Layer Sheet: only the fields that show in a layer of this kind. */
-export function LayerFields({ design, layer }: LayerFieldsProps) {
+/** The Layer Sheet: only the fields that show in a layer of the selected one's kind. */
+export function LayerFields() {
   const { t } = useTranslation();
-  const editor = useEditor();
-  const { id, kind } = layer;
-  const { symmetry } = design;
+  const id = useSelectedLayer((layer) => layer.id);
+  const kind = useSelectedLayer((layer) => layer.kind);
+  const symmetry = useShown((design) => design.symmetry);
+  if (!id) return null;
   const round = kind === 'disc' || kind === 'ring';
-  const colors = colorsOf(design);
-
-  const bind = <F extends Exclude<LayerField, 'visible'>>(field: F) => ({
-    label: t(`fields.${field}` as const satisfies `fields.${Exclude<LayerField, 'visible'>}`) as string,
-    value: layer[field],
-    onChange: (value: Layer[F]) => editor.commit({ type: 'field', id, field, value } as Edit),
-  });
-  const turned = Math.abs(layer.rotationStep % 2);
-  const rotations = [
-    { value: turned ? 0 : layer.rotationStep, label: t('fields.onPoints') },
-    { value: turned ? layer.rotationStep : 1, label: t('fields.betweenPoints') },
-  ];
-
   return (
     <>
-      <LayerTools design={design} layer={layer} />
+      <LayerTools id={id} />
       {kind === 'motif' && (
-        <Choices
-          {...bind('motifKind')}
+        <FieldChoices
+          id={id}
+          field="motifKind"
           options={MOTIF_KINDS.map((value) => ({ value, label: t(`motifs.${value}`) }))}
         />
       )}
@@ -117,28 +161,29 @@ export function LayerFields({ design, layer }: LayerFieldsProps) {
       {kind !== 'disc' && <FieldSlider id={id} field="rInner" />}
       {kind === 'star' && <FieldSlider id={id} field="depth" />}
       {kind === 'motif' && <FieldSlider id={id} field="motifScale" />}
-      <SlotPicker {...bind('fillSlot')} colors={colors} options={SLOTS} />
-      {!round && <SlotPicker {...bind('accentSlot')} colors={colors} options={SLOTS_OR_NONE} />}
-      <SlotPicker {...bind('strokeSlot')} colors={colors} options={SLOTS_OR_NONE} />
+      <FieldSlots id={id} field="fillSlot" />
+      {!round && <FieldSlots id={id} field="accentSlot" />}
+      <FieldSlots id={id} field="strokeSlot" />
       {(kind === 'star' || kind === 'rosette') && (
-        <Choices
-          {...bind('multiplier')}
+        <FieldChoices
+          id={id}
+          field="multiplier"
           options={([1, 2] as const).map((value) => ({ value, label: `${value * symmetry}` }))}
         />
       )}
       {kind === 'scallop' && (
-        <Choices
-          {...bind('scallops')}
+        <FieldChoices
+          id={id}
+          field="scallops"
           options={SCALLOPS_PER_DIVISION.map((k) => ({ value: k * symmetry, label: `${k * symmetry}` }))}
         />
       )}
-      {!round && <Choices {...bind('rotationStep')} options={rotations} />}
-      {!round && copiesOf(layer, symmetry) % (2 * symmetry) === 0 && (
-        <Text variant="small" tone="secondary">
-          {t('fields.noRotation')}
-        </Text>
-      )}
-      <Choices {...bind('kind')} options={LAYER_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))} />
+      {!round && <Rotation id={id} />}
+      <FieldChoices
+        id={id}
+        field="kind"
+        options={LAYER_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+      />
     </>
   );
 }

@@ -1,11 +1,11 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { Text } from '@/src/components/ui/Text';
 import { stackOf } from '@/src/core/design/edits';
 import { layerName } from '@/src/core/design/layer-names';
 import { colorsOf } from '@/src/core/design/palettes';
-import { useEditor, usePresent, useSelected } from '@/src/hooks/useEditor';
+import { useEditor, useHistoryValue, usePresent } from '@/src/hooks/useEditor';
 import { LayerRow } from './LayerRow';
 import { LIST_SCROLLING } from './list-scrolling';
 
@@ -13,8 +13,9 @@ import { LIST_SCROLLING } from './list-scrolling';
 export const LayerList = memo(function LayerList() {
   const { t } = useTranslation();
   const editor = useEditor();
-  const design = usePresent();
-  const selected = useSelected();
+  // The canvas answers a touch first, and the list follows.
+  const design = useDeferredValue(usePresent());
+  const selected = useDeferredValue(useHistoryValue((state) => state.selected));
   const layers = useMemo(() => stackOf(design).reverse(), [design]);
   return (
     <DraggableFlatList

@@ -4,8 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
 import { colorsOf, PALETTES, SLOTS, type Colors, type Slot } from '@/src/core/design/palettes';
-import type { Design } from '@/src/core/design/schema';
-import { useEditor } from '@/src/hooks/useEditor';
+import { useEditor, usePresent } from '@/src/hooks/useEditor';
 import { ColorPicker } from './ColorPicker';
 import { SlotPicker } from './SlotPicker';
 
@@ -36,9 +35,10 @@ function PaletteRow({ name, colors, chosen, onPress }: PaletteRowProps) {
 }
 
 /** The Palette Sheet: the named palettes, and behind Custom a picker for each slot. */
-export function PaletteFields({ design }: { design: Design }) {
+export function PaletteFields() {
   const { t } = useTranslation();
   const editor = useEditor();
+  const design = usePresent();
   const [slot, setSlot] = useState<Slot | null>(null);
 
   if (slot !== null) {

@@ -6,7 +6,7 @@ import { SignPicture } from '@/src/components/sign/SignPicture';
 import { Button } from '@/src/components/ui/Button';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
-import { useEditor } from '@/src/hooks/useEditor';
+import { useEditor, useShown } from '@/src/hooks/useEditor';
 import { useRoutes } from '@/src/hooks/useRoutes';
 import type { Saving } from '@/src/hooks/useSaving';
 import { useShortcuts } from '@/src/hooks/useShortcuts';
@@ -47,6 +47,7 @@ export function SaveBar({ saving }: { saving: Saving }) {
   const { t } = useTranslation();
   const routes = useRoutes();
   const editor = useEditor();
+  const name = useShown((design) => design.name);
   const [question, setQuestion] = useState<Question | null>(null);
   const answer = useRef<Promise<boolean> | null>(null);
 
@@ -85,7 +86,7 @@ export function SaveBar({ saving }: { saving: Saving }) {
           onClose={() => reply()}
           onHidden={afterReply}
         >
-          <Text>{t(`editor.${question.about}Hint`, { name: editor.present().name })}</Text>
+          <Text>{t(`editor.${question.about}Hint`, { name })}</Text>
           <Button
             look="filled"
             label={t(leaving ? 'editor.save' : 'editor.saveAndPaint')}

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { ToolButton } from '@/src/components/ui/ToolButton';
 import { useEditName } from '@/src/hooks/useEditName';
-import { useEditor, useEntries } from '@/src/hooks/useEditor';
+import { useEditor, useHistoryValue } from '@/src/hooks/useEditor';
 
 /** Undo and Redo. A long press on either opens the history. */
 export function UndoButtons({ as: Control }: { as: typeof ToolButton | typeof IconButton }) {
   const { t } = useTranslation();
   const editor = useEditor();
   const nameOf = useEditName();
-  const { entries, index } = useEntries();
+  const entries = useHistoryValue((state) => state.entries);
+  const index = useHistoryValue((state) => state.index);
   return (['undo', 'redo'] as const).map((way) => {
     const step = way === 'undo' ? index : index + 1;
     const possible = step > 0 && step < entries.length;

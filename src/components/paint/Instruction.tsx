@@ -40,8 +40,10 @@ function Sentences({ step }: { step: ConstructionStep }) {
 export function Instruction({ step, onSwipe, onTag }: InstructionProps) {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
+  const scrolled = useRef(false);
   useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
+    // Scrolling forces a layout, so it is done only when needed.
+    if (scrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
     scroller.current?.flashScrollIndicators();
   }, [step]);
   const swipe = Gesture.Pan()
@@ -51,8 +53,15 @@ export function Instruction({ step, onSwipe, onTag }: InstructionProps) {
     .onEnd((drag, released) => released && stepsSwiped(drag) && onSwipe(stepsSwiped(drag)));
   const color = step.coats?.color;
   return (
-    <View className="mx-3 flex-1 overflow-hidden rounded-xl border border-border bg-surface">
-      <ScrollView ref={scroller} tabIndex={0} persistentScrollbar contentContainerClassName="grow">
+    <View className="mx-3 flex-1 overflow-hidden web:[contain:strict] rounded-xl border border-border bg-surface">
+      <ScrollView
+        ref={scroller}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
+        tabIndex={0}
+        persistentScrollbar
+        contentContainerClassName="grow"
+      >
         <GestureDetector gesture={swipe} touchAction="pan-y">
           <View collapsable={false} className="grow gap-1 px-4 py-2">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -10,7 +10,7 @@ import { Field } from '@/src/components/ui/Field';
 import { Notice } from '@/src/components/ui/Notice';
 import { Page, PageScroll } from '@/src/components/ui/Page';
 import { parseDiameter } from '@/src/core/guide/diameter';
-import { inUnit, UNIT_CHOICES, type Unit } from '@/src/core/guide/lengths';
+import { inUnit, isSameBoard, UNIT_CHOICES, type Unit } from '@/src/core/guide/lengths';
 import { useGuide, usePaintJob, usePosition, type PaintJob } from '@/src/hooks/usePainting';
 import { useRoutes } from '@/src/hooks/useRoutes';
 import { useSettings } from '@/src/hooks/useSettings';
@@ -31,7 +31,7 @@ function SetupForm({ job }: { job: PaintJob }) {
   const board = 'board' in parsed ? parsed.board : null;
   const unit = board?.unit ?? chosen ?? settings.defaultUnit;
   const steps = useGuide(design, board);
-  const sameBoard = board?.diameter === position.board?.diameter && board?.unit === position.board?.unit;
+  const sameBoard = !!board && !!position.board && isSameBoard(board, position.board);
   const resumeAt = sameBoard ? Math.min(position.stepIndex, steps.length - 1) : 0;
 
   const chooseUnit = (next: Unit) => {

@@ -13,6 +13,7 @@ import { useGuide, usePaintJob, usePosition, type PaintJob } from '@/src/hooks/u
 import { useRoutes } from '@/src/hooks/useRoutes';
 import { useShortcuts } from '@/src/hooks/useShortcuts';
 import { useSplit } from '@/src/hooks/useSplit';
+import { useStable } from '@/src/hooks/useStable';
 import { useTheme } from '@/src/hooks/useTheme';
 import { Instruction } from './Instruction';
 import { PropositionSheet } from './PropositionSheet';
@@ -39,8 +40,8 @@ function Guide({ job, board, position }: GuideProps) {
   const step = steps[index]!;
   const last = index === steps.length - 1;
   const title = t('steps.title', { step: index + 1, total: steps.length });
-  const goTo = (next: number) => steps[next] && position.goTo(board, next);
-  const turn = (by: number) => goTo(index + by);
+  const goTo = useStable((next: number) => steps[next] && position.goTo(board, next));
+  const turn = useStable((by: number) => goTo(index + by));
   const close = () => setSheet(null);
 
   useShortcuts({ left: () => turn(-1), right: () => turn(1) }, !sheet);

@@ -1,4 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProtectedNotice } from '@/src/components/designs/ProtectedNotice';
@@ -19,9 +20,10 @@ import { AdsCard } from './AdsCard';
 
 function TodaysStar({ titled }: { titled: boolean }) {
   const { t } = useTranslation();
-  // The tab stays mounted overnight, so it is drawn again whenever it comes into view.
-  useIsFocused();
-  const { title, design } = starOfTheDay(gallery(), new Date());
+  // The tab stays mounted overnight, so the day is read again whenever it comes into view.
+  const [today, setToday] = useState(() => new Date());
+  useFocusEffect(useCallback(() => setToday(new Date()), []));
+  const { title, design } = starOfTheDay(gallery(), today);
   return (
     <View className="items-center gap-2 self-center rounded-2xl border border-border bg-background p-3">
       <SignPicture sign={design} size={120} label={`${t('settings.today')}: ${title}`} />

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { colorsOf, type Colors, type Slot } from '@/src/core/design/palettes';
@@ -51,8 +51,7 @@ export function SignPaths({ sign, unfinished }: { sign: Sign; unfinished?: Unfin
   );
 }
 
-interface SignPictureProps {
-  sign: Sign;
+interface FrameProps {
   size: number;
   /** Without one, the picture is hidden from screen readers. */
   label?: string;
@@ -62,13 +61,21 @@ interface SignPictureProps {
 /** The thin ring keeps the edge of a cream or black board in sight on a screen of the same shade. */
 export const RING = 'rounded-full border border-secondary/40';
 
-export const SignPicture = memo(function SignPicture({ sign, size, label, testID }: SignPictureProps) {
+export function SignFrame({ size, label, testID, children }: FrameProps & { children: ReactNode }) {
   const inside = Math.max(0, size - 2);
   return (
     <View testID={testID} role="img" accessible={!!label} aria-label={label} aria-hidden={!label} className={RING}>
       <Svg width={inside} height={inside} viewBox={VIEW_BOX}>
-        <SignPaths sign={sign} />
+        {children}
       </Svg>
     </View>
+  );
+}
+
+export const SignPicture = memo(function SignPicture({ sign, ...frame }: FrameProps & { sign: Sign }) {
+  return (
+    <SignFrame {...frame}>
+      <SignPaths sign={sign} />
+    </SignFrame>
   );
 });

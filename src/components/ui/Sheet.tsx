@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -59,8 +59,20 @@ function SheetContent({ title, icon, onClose, actions, scrolls = true, children 
   );
 }
 
-/** Rises over the whole screen. */
-export function Sheet(props: SheetProps) {
+/** A sheet costs nothing, and is not redrawn with its screen, except from opening until it has gone. */
+function whileOpen(Rising: ComponentType<SheetProps>) {
+  return function Mounted(props: SheetProps) {
+    const [leaving, setLeaving] = useState(props.visible);
+    if (props.visible && !leaving) setLeaving(true);
+    const onHidden = () => {
+      setLeaving(false);
+      props.onHidden?.();
+    };
+    return (props.visible || leaving) && <Rising {...props} onHidden={onHidden} />;
+  };
+}
+
+function OverScreen(props: SheetProps) {
   const { variables } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   // The second half of a double tap lands on the backdrop, and must not close what the first half opened.
@@ -93,14 +105,14 @@ export function Sheet(props: SheetProps) {
   );
 }
 
-/** Fills its parent view only, and leaves the rest of the screen in use. */
-export function DockedSheet(props: SheetProps) {
+function OverParent(props: SheetProps) {
   return (
     <Modal
       {...TIMING}
       isVisible={props.visible}
       coverScreen={false}
       hasBackdrop={false}
+      onModalHide={props.onHidden}
       onBackButtonPress={props.onClose}
       style={{ margin: 0 }}
     >
@@ -114,3 +126,9 @@ export function DockedSheet(props: SheetProps) {
     </Modal>
   );
 }
+
+/** Rises over the whole screen. */
+export const Sheet = whileOpen(OverScreen);
+
+/** Fills its parent view only, and leaves the rest of the screen in use. */
+export const DockedSheet = whileOpen(OverParent);

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { createContext, memo, use, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '@/src/core/figure/plane';
+import { useStable } from '@/src/hooks/useStable';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -26,7 +27,10 @@ interface SliderProps {
   actions: SliderActions;
 }
 
+const Reading = createContext({ value: 0, text: '' });
+
 const THUMB = 24;
+const INCREMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -1,
   ArrowDown: -1,
@@ -53,68 +57,116 @@ function gestureFor(label: string, actions: SliderActions, valueAt: (x: number) 
   return Gesture.Race(drag, tap);
 }
 
-export function Slider({ label, value, min, max, suffix = '', actions }: SliderProps) {
+/** Apart from the slider, so that a drag does not redraw the buttons. */
+const Stepper = memo(function Stepper({ by, label, disabled, onStep }: StepperProps) {
   const { t } = useTranslation();
+  const name = t(by > 0 ? 'fields.more' : 'fields.less', { field: label.toLowerCase() });
+  return <IconButton icon={by > 0 ? 'add' : 'remove'} label={name} disabled={disabled} onPress={() => onStep(by)} />;
+});
+
+interface StepperProps {
+  by: 1 | -1;
+  label: string;
+  disabled: boolean;
+  onStep: (by: number) => void;
+}
+
+/** All that a drag redraws. It takes its value from context, and so leaves the gesture detector around it alone. */
+function Track({ label, min, max, travel, onStep }: TrackProps) {
+  const { value, text } = use(Reading);
+  const left = ((value - min) / (max - min)) * travel;
+  const keys = {
+    onKeyDown(event: { key: string; preventDefault: () => void }) {
+      const by = KEY_STEPS[event.key];
+      if (by === undefined) return;
+      event.preventDefault();
+      onStep(by);
+    },
+  };
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={text}
+      accessibilityActions={INCREMENTS}
+      onAccessibilityAction={({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      className="absolute inset-0 justify-center web:[contain:strict]"
+      {...keys}
+    >
+      <View className="h-1.5 rounded-full bg-border" />
+      <View
+        className="absolute h-6 w-6 rounded-full border-2 border-surface bg-primary"
+        style={{ transform: [{ translateX: left }] }}
+      />
+    </View>
+  );
+}
+
+interface TrackProps extends Pick<SliderProps, 'label' | 'min' | 'max'> {
+  travel: number;
+  onStep: (by: number) => void;
+}
+
+function Readout() {
+  return (
+    <Text variant="label" className="absolute bottom-0 right-0 top-0 w-20 text-right web:[contain:strict]">
+      {use(Reading).text}
+    </Text>
+  );
+}
+
+const Controls = memo(function Controls({ label, min, max, actions, atMin, atMax, onStep }: ControlsProps) {
   const [width, setWidth] = useState(0);
   const travel = Math.max(1, width - THUMB);
   const gesture = useMemo(
     () => gestureFor(label, actions, (x) => Math.round(min + clamp((x - THUMB / 2) / travel, 0, 1) * (max - min))),
     [actions, label, max, min, travel],
   );
-  // A slider that goes away under the finger takes its preview with it.
-  const { cancel } = actions;
-  useEffect(() => cancel, [cancel]);
-
-  const step = (by: number) => actions.commit(clamp(value + by, min, max));
-  const keys = {
-    onKeyDown(event: { key: string; preventDefault: () => void }) {
-      const by = KEY_STEPS[event.key];
-      if (by === undefined) return;
-      event.preventDefault();
-      step(by);
-    },
-  };
-  const left = ((value - min) / (max - min)) * travel;
-  const field = label.toLowerCase();
   return (
     <View>
-      <View className="flex-row justify-between">
+      <View>
         <Text variant="label" tone="secondary">
           {label}
         </Text>
-        <Text variant="label">{`${value}${suffix}`}</Text>
+        <Readout />
       </View>
       <View className="flex-row items-center">
-        <IconButton
-          icon="remove"
-          label={t('fields.less', { field })}
-          disabled={value <= min}
-          onPress={() => step(-1)}
-        />
+        <Stepper by={-1} label={label} disabled={atMin} onStep={onStep} />
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
-            accessible
             collapsable={false}
-            role="slider"
-            tabIndex={0}
-            aria-label={label}
-            aria-valuemin={min}
-            aria-valuemax={max}
-            aria-valuenow={value}
-            aria-valuetext={`${value}${suffix}`}
-            accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-            onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-            className="h-11 flex-1 justify-center"
-            {...keys}
+            className="h-11 flex-1"
           >
-            <View className="h-1.5 rounded-full bg-border" />
-            <View className="absolute h-1.5 rounded-full bg-primary" style={{ width: left + THUMB / 2 }} />
-            <View className="absolute h-6 w-6 rounded-full border-2 border-surface bg-primary" style={{ left }} />
+            <Track label={label} min={min} max={max} travel={travel} onStep={onStep} />
           </View>
         </GestureDetector>
-        <IconButton icon="add" label={t('fields.more', { field })} disabled={value >= max} onPress={() => step(1)} />
+        <Stepper by={1} label={label} disabled={atMax} onStep={onStep} />
       </View>
     </View>
+  );
+});
+
+interface ControlsProps extends Omit<SliderProps, 'value' | 'suffix'> {
+  atMin: boolean;
+  atMax: boolean;
+  onStep: (by: number) => void;
+}
+
+export function Slider({ value, suffix = '', ...fixed }: SliderProps) {
+  const { min, max, actions } = fixed;
+  const step = useStable((by: number) => actions.commit(clamp(value + by, min, max)));
+  // A slider that goes away under the finger takes its preview with it.
+  const { cancel } = actions;
+  useEffect(() => cancel, [cancel]);
+  return (
+    <Reading value={{ value, text: `${value}${suffix}` }}>
+      <Controls {...fixed} atMin={value <= min} atMax={value >= max} onStep={step} />
+    </Reading>
   );
 }

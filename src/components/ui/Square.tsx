@@ -19,7 +19,7 @@ export function Square({ margin = 0, children, className = '', ...rest }: Square
       }}
       {...rest}
     >
-      <View className="absolute inset-0 items-center justify-center">{children(size)}</View>
+      <View className="absolute inset-0 items-center justify-center web:[contain:strict]">{children(size)}</View>
     </View>
   );
 }

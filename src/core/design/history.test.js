@@ -50,6 +50,7 @@ test('Undo selects the layer concerned, or else what was selected before', () =>
   expect([run(added, h.undo).selected, run(added, h.undo, h.redo).selected]).toEqual(['layer-0', 'new']);
 });
 
+const ACTIONS = { ...h };
 const slot = fc.integer({ min: 0, max: 4 });
 const fraction = fc.integer({ min: -10, max: 110 }).map((n) => n / 100);
 const FIELDS = {
@@ -155,7 +156,7 @@ test('1,000 random sequences agree with a naive list model', () => {
     sequence.forEach(({ does, edit }, serial) => {
       const given = does === 'jump' ? edit.pick % state.entries.length : aimed(edit, model.present, serial);
       model[does](given);
-      state = does === 'save' ? h.markSaved(state, h.presentOf(state)) : h[does](state, given);
+      state = does === 'save' ? h.markSaved(state, h.presentOf(state)) : ACTIONS[does](state, given);
 
       const settled = h.cancelDrag(state);
       const there = [h.presentOf(state), h.shownOf(state), state.index, state.entries.length, h.isUnsaved(state)];

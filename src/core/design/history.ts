@@ -83,8 +83,8 @@ export function jump(history: History, index: number): History {
   const target = history.entries[index];
   if (!target || index === history.index) return spoiled(history);
   const undone = index < history.index ? history.entries[index + 1] : undefined;
-  const selected = undone ? firstIn(target.design, layerOf(undone.edit), undone.selectedBefore) : target.selectedAfter;
-  return { ...spoiled(history), index, selected };
+  const wanted = undone ? [layerOf(undone.edit), undone.selectedBefore] : [target.selectedAfter];
+  return { ...spoiled(history), index, selected: firstIn(target.design, ...wanted, history.selected) };
 }
 
 /** During a drag that has changed something, Undo and Redo only take back the drag. */

@@ -1,7 +1,7 @@
 import { add, clamp, norm, polar, sub, turnOf, type Vec } from '../figure/plane';
 
 export const LABEL_HEIGHT = 22;
-const widthOf = (name: string) => 12 + 10 * name.length;
+const widthOf = (name: string) => 14 + 11 * name.length;
 
 export interface Label {
   name: string;
