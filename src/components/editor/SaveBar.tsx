@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SignPicture } from '@/src/components/sign/SignPicture';
+import { useToast } from 'react-native-toast-notifications';
 import { Button } from '@/src/components/ui/Button';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
@@ -10,6 +10,7 @@ import { useEditor, useShown } from '@/src/hooks/useEditor';
 import { useRoutes } from '@/src/hooks/useRoutes';
 import type { Saving } from '@/src/hooks/useSaving';
 import { useShortcuts } from '@/src/hooks/useShortcuts';
+import { DraftOffer } from './DraftOffer';
 
 interface Question {
   about: 'leave' | 'paintUnsaved';
@@ -18,35 +19,12 @@ interface Question {
   open: boolean;
 }
 
-function DraftOffer({ saving }: { saving: Saving }) {
-  const { t } = useTranslation();
-  const routes = useRoutes();
-  const [draft] = useState(saving.offer);
-  // Closing without an answer leaves the Editor, and keeps the draft for later.
-  const [leaving, setLeaving] = useState(false);
-  return (
-    <Sheet
-      visible={!!saving.offer && !leaving}
-      title={t('editor.offer')}
-      icon="time"
-      onClose={() => setLeaving(true)}
-      onHidden={() => leaving && routes.goBack()}
-    >
-      <View className="flex-row items-center gap-4">
-        {draft && <SignPicture sign={draft} size={112} />}
-        <Text className="flex-1">{t('editor.offerHint')}</Text>
-      </View>
-      <Button look="filled" label={t('editor.restore')} onPress={() => saving.answerOffer(true)} />
-      <Button label={t('editor.discardDraft')} onPress={() => saving.answerOffer(false)} />
-    </Sheet>
-  );
-}
-
 /** Save and Paint it, with the questions that stand between unsaved work and any way out. */
 export function SaveBar({ saving }: { saving: Saving }) {
   const { t } = useTranslation();
   const routes = useRoutes();
   const editor = useEditor();
+  const toast = useToast();
   const name = useShown((design) => design.name);
   const [question, setQuestion] = useState<Question | null>(null);
   const answer = useRef<Promise<boolean> | null>(null);
@@ -66,6 +44,11 @@ export function SaveBar({ saving }: { saving: Saving }) {
     setQuestion(null);
     if (allowed) question?.go();
   };
+  const save = async () => {
+    if (!(await saving.save())) return;
+    toast.hideAll();
+    toast.show(t('editor.savedToast'), { duration: 1200 });
+  };
   const paint = async () => {
     const go = () => routes.navigate('PaintSetup', { id: editor.present().id });
     // A design that was never saved has no older version to overwrite, so there is nothing to ask.
@@ -76,7 +59,7 @@ export function SaveBar({ saving }: { saving: Saving }) {
   const leaving = question?.about === 'leave';
   return (
     <View className="flex-row gap-2 px-3 py-2">
-      <Button icon="save-outline" label={t('editor.save')} className="flex-1" onPress={saving.save} />
+      <Button icon="save-outline" label={t('editor.save')} className="flex-1" onPress={save} />
       <Button look="filled" icon="brush" label={t('editor.paint')} className="flex-1" onPress={paint} />
       {question && (
         <Sheet

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { ChoiceGroup } from '@/src/components/ui/ChoiceGroup';
 import { Icon } from '@/src/components/ui/Icon';
-import { Text } from '@/src/components/ui/Text';
 import { colorName } from '@/src/core/design/color';
 import type { Colors, Slot } from '@/src/core/design/palettes';
 
@@ -21,32 +21,27 @@ export function SlotPicker<T extends Slot | null>({ label, colors, options, valu
       ? t('fields.none')
       : t(slot === 0 ? 'palette.board' : 'palette.slot', { number: slot, name: colorName(colors[slot]) });
   return (
-    <View className="gap-1">
-      <Text variant="label" tone="secondary">
-        {label}
-      </Text>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
-        {options.map((option) => {
-          const slot: Slot | null = option;
-          return (
-            <Pressable
-              key={`${slot}`}
-              role="radio"
-              aria-label={t('fields.slot', { field: label, slot: nameOf(slot) })}
-              aria-checked={slot === value}
-              onPress={() => onChange(option)}
-              className={`h-12 w-12 rounded-full border-[3px] p-0.5 active:opacity-60 ${slot === value ? 'border-primary' : 'border-transparent'}`}
+    <ChoiceGroup label={label}>
+      {options.map((option) => {
+        const slot: Slot | null = option;
+        return (
+          <Pressable
+            key={`${slot}`}
+            role="radio"
+            aria-label={t('fields.slot', { field: label, slot: nameOf(slot) })}
+            aria-checked={slot === value}
+            onPress={() => onChange(option)}
+            className={`h-12 w-12 rounded-full border-[3px] p-0.5 active:opacity-60 ${slot === value ? 'border-primary' : 'border-transparent'}`}
+          >
+            <View
+              className="flex-1 items-center justify-center rounded-full border border-secondary"
+              style={{ backgroundColor: slot === null ? 'transparent' : colors[slot] }}
             >
-              <View
-                className="flex-1 items-center justify-center rounded-full border border-secondary"
-                style={{ backgroundColor: slot === null ? 'transparent' : colors[slot] }}
-              >
-                {slot === null && <Icon name="close" tone="secondary" />}
-              </View>
-            </Pressable>
-          );
-        })}
-      </View>
-    </View>
+              {slot === null && <Icon name="close" tone="secondary" />}
+            </View>
+          </Pressable>
+        );
+      })}
+    </ChoiceGroup>
   );
 }

@@ -32,7 +32,9 @@ export function GuideSummary({ design, board, steps }: GuideSummaryProps) {
           className="flex-row items-baseline justify-between gap-3"
         >
           <Text className="shrink">{t(`setup.${name}`)}</Text>
-          <Text variant="strong">{value}</Text>
+          <Text variant="strong" className="shrink-0">
+            {value}
+          </Text>
         </View>
       ))}
       {needsBeam && (

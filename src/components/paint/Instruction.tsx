@@ -69,7 +69,7 @@ export function Instruction({ step, onSwipe, onTag }: InstructionProps) {
                 <Text variant="tiny" tone="secondary">
                   {step.stage}
                 </Text>
-                <Text role="heading" aria-level={2} variant="strong" className="leading-5">
+                <Text role="heading" aria-level={2} variant="strong" maxFontSizeMultiplier={1.2}>
                   {step.title}
                 </Text>
               </View>
@@ -86,7 +86,7 @@ export function Instruction({ step, onSwipe, onTag }: InstructionProps) {
                   className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-primary/10 px-3 active:opacity-60"
                 >
                   <Icon name="book" size={16} />
-                  <Text variant="label" tone="primary">
+                  <Text variant="label" tone="primary" maxFontSizeMultiplier={1.2}>
                     {step.propositionRef}
                   </Text>
                 </Pressable>
@@ -94,7 +94,9 @@ export function Instruction({ step, onSwipe, onTag }: InstructionProps) {
             </View>
             {step.headline && (
               <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
-                <Text variant="figure">{unbroken(step.headline.length)}</Text>
+                <Text variant="figure" maxFontSizeMultiplier={1.2}>
+                  {unbroken(step.headline.length)}
+                </Text>
                 <Text variant="small" tone="secondary">
                   {step.headline.label}
                 </Text>

@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { DesignGate } from '@/src/components/designs/DesignGate';
 import { Button } from '@/src/components/ui/Button';
@@ -32,6 +32,9 @@ function Guide({ job, board, position }: GuideProps) {
   const { colors } = useTheme();
   const routes = useRoutes();
   const split = useSplit();
+  // On a short screen, or in large type, the words take room from the drawing, which can be zoomed.
+  const { height, fontScale } = useWindowDimensions();
+  const textShare = height / fontScale < 700 ? 1.35 : 1;
   const steps = useGuide(job.design, board);
   const [sheet, setSheet] = useState<'list' | 'proposition' | null>(null);
 
@@ -79,7 +82,7 @@ function Guide({ job, board, position }: GuideProps) {
       </View>
       <View className={`flex-1 ${split ? 'flex-row' : ''}`}>
         <StepPicture design={job.design} steps={steps} index={index} onSwipe={turn} />
-        <View className={split ? 'w-[400px] pt-2' : 'flex-1'}>
+        <View className={split ? 'w-[400px] pt-2' : ''} style={split ? undefined : { flex: textShare }}>
           <Instruction step={step} onSwipe={turn} onTag={() => setSheet('proposition')} />
           <View className="flex-row gap-2 px-3 py-2">
             <Button

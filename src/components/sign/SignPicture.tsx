@@ -59,7 +59,7 @@ interface FrameProps {
 }
 
 /** The thin ring keeps the edge of a cream or black board in sight on a screen of the same shade. */
-export const RING = 'rounded-full border border-secondary/40';
+export const RING = 'rounded-full border border-secondary/60';
 
 export function SignFrame({ size, label, testID, children }: FrameProps & { children: ReactNode }) {
   const inside = Math.max(0, size - 2);

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { ChoiceGroup } from './ChoiceGroup';
 import { Text } from './Text';
 
 interface ChoicesProps<T> {
@@ -11,29 +12,24 @@ interface ChoicesProps<T> {
 /** A labelled row of options, of which one is chosen. */
 export function Choices<T>({ label, options, value, onChange }: ChoicesProps<T>) {
   return (
-    <View className="gap-1">
-      <Text variant="label" tone="secondary">
-        {label}
-      </Text>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Pressable
-              key={option.label}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={chosen}
-              onPress={() => onChange(option.value)}
-              className={`min-h-11 min-w-11 grow items-center justify-center rounded-lg border px-3 active:opacity-60 ${chosen ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
-            >
-              <Text variant="label" tone={chosen ? 'surface' : 'text'}>
-                {option.label}
-              </Text>
-            </Pressable>
-          );
-        })}
-      </View>
-    </View>
+    <ChoiceGroup label={label}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            className={`min-h-11 min-w-11 grow items-center justify-center rounded-lg border px-3 active:opacity-60 ${chosen ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+          >
+            <Text variant="label" tone={chosen ? 'surface' : 'text'}>
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </ChoiceGroup>
   );
 }

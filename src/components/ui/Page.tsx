@@ -39,7 +39,7 @@ export function Page({ title, icon, backLabel, actions, children }: PageProps) {
             variant={icon ? 'title' : 'heading'}
             tone="primary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={icon ? 1.15 : 1.4}
             className="flex-1"
           >
             {title}

@@ -21,7 +21,7 @@ export function Tile({ title, corner, children, ...rest }: TileProps) {
       >
         {children}
         <View className={`min-h-12 w-full justify-center py-1 ${corner ? 'pr-8' : 'items-center'}`}>
-          <Text variant="label" numberOfLines={2} selectable={false}>
+          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3} selectable={false}>
             {title}
           </Text>
         </View>

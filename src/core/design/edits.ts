@@ -21,7 +21,7 @@ export type Edit =
   | { type: 'restore'; draft: Design };
 
 /** The step of every fractional field, and so the narrowest band. */
-export const STEP = 0.01;
+const STEP = 0.01;
 const onStep = (value: number) => Math.round(value * 100) / 100;
 
 /** Bottom first. */

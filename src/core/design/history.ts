@@ -2,7 +2,7 @@
 import { applyEdit, sameContent, type Edit } from './edits';
 import type { Design } from './schema';
 
-export const MAX_UNDO = 100;
+const MAX_UNDO = 100;
 
 export interface Entry {
   design: Design;

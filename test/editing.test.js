@@ -143,3 +143,12 @@ test('a design is renamed, duplicated, and deleted with its draft, place and thu
   expect(screen.queryByTestId('thumbnail')).toBeNull();
   expect(screen.getByRole('button', { name: 'Barn copy' }).findAllByType('RNSVGPath')).toHaveLength(2);
 });
+
+test('a copy that cannot be written is reported, and the list is as it was', async () => {
+  await press('Back');
+  const mend = failWrites();
+  await press('More for Test star', 'Duplicate');
+  mend();
+  expect(screen.getByText('Could not copy the design')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^More for/ })).toHaveLength(1);
+});
