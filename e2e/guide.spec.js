@@ -96,3 +96,10 @@ test('a pinch zooms, and a drag then pans and does not turn the step', async ({ 
   await expect.poll(async () => (await centre.boundingBox()).x).toBeLessThan(before.x - 50);
   await atStep(page, 1);
 });
+
+test('Zoom in keeps the step’s own marks in view', async ({ page }) => {
+  await openWith(page, [design(6, [layer('star')])], '/design/test/paint');
+  await startGuide(page, '60', 'cm');
+  await press(page, 'Next', 'Next', 'Zoom in', 'Zoom in', 'Zoom in');
+  await expect(page.getByTestId('point-label')).toHaveText(['B']);
+});

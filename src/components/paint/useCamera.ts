@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { clamp, type Vec } from '@/src/core/figure/plane';
+import { clamp, distance, type Vec } from '@/src/core/figure/plane';
 import { stepsSwiped } from './swipe';
 
 const MAX_ZOOM = 12;
@@ -52,10 +52,13 @@ export function useCamera(size: number, onSwipe: (by: number) => void) {
   return {
     camera,
     gesture: Gesture.Simultaneous(pinch, pan),
-    /** The first zoom goes to `target`, and later ones keep the view's middle. */
+    /** Closes in on `target`, unless the user has panned away from it. */
     zoomIn:
       camera.zoom < MAX_ZOOM &&
-      ((target: Vec) => setCamera(bounded(camera.zoom * 2, camera.zoom === 1 ? target : camera.focus))),
+      ((target: Vec) => {
+        const inView = distance(target, camera.focus) < REACH / camera.zoom;
+        setCamera(bounded(camera.zoom * 2, inView ? target : camera.focus));
+      }),
     zoomOut: camera.zoom > 1 && (() => setCamera(bounded(camera.zoom / 2, camera.focus))),
   };
 }
