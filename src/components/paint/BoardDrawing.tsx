@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 import { Line } from '@/src/components/sign/Line';
-import { SignPaths } from '@/src/components/sign/SignPicture';
+import { SignPaths, UNTOUCHABLE } from '@/src/components/sign/SignPicture';
 import { luminance } from '@/src/core/design/color';
 import { colorsOf } from '@/src/core/design/palettes';
 import type { Design } from '@/src/core/design/schema';
@@ -87,7 +87,7 @@ export function BoardDrawing({ camera, size, ...work }: BoardDrawingProps) {
   const Work = step.coats ? PaintWork : PencilWork;
   return (
     <View accessible role="img" aria-label={t('steps.drawing', { title: step.title })}>
-      <Svg width={size} height={size}>
+      <Svg width={size} height={size} style={UNTOUCHABLE}>
         <G transform={`translate(${centre[0]} ${centre[1]}) scale(${scale / UNITS})`}>
           <Work {...work} point={UNITS / scale} />
         </G>

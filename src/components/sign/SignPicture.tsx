@@ -61,11 +61,14 @@ interface FrameProps {
 /** The thin ring keeps the edge of a cream or black board in sight on a screen of the same shade. */
 export const RING = 'rounded-full border border-secondary/60';
 
+/** For any Svg of a sign. Chromium takes seconds to test a fingertip against paths like these, unless told not to. */
+export const UNTOUCHABLE = { pointerEvents: 'none' } as const;
+
 export function SignFrame({ size, label, testID, children }: FrameProps & { children: ReactNode }) {
   const inside = Math.max(0, size - 2);
   return (
     <View testID={testID} role="img" accessible={!!label} aria-label={label} aria-hidden={!label} className={RING}>
-      <Svg width={inside} height={inside} viewBox={VIEW_BOX}>
+      <Svg width={inside} height={inside} viewBox={VIEW_BOX} style={UNTOUCHABLE}>
         {children}
       </Svg>
     </View>
