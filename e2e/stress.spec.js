@@ -53,6 +53,9 @@ for (const run of [1, 2, 3, 4]) {
       await page.locator('#root [role=button]').first().waitFor({ state: 'attached' });
     }
 
+    // The last taps may have a delete or a back press still under way.
+    await page.waitForTimeout(1000);
+    await page.goto('/');
     for (const saved of await savedDesigns(page)) {
       expect(designSchema.safeParse(saved).error).toBeUndefined();
       await page.goto(`/design/${saved.id}`);

@@ -20,10 +20,11 @@ export const test = base.extend({
   page: async ({ page, site }, provide) => {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
-    page.on(
-      'console',
-      (message) => message.type() === 'error' && faults.push(`${message.text()} ${message.location().url}`),
-    );
+    page.on('console', (message) => {
+      const line = `${message.text()} ${message.location().url}`;
+      // Chromium itself asks for the tab's icon again at each change of address, also when offline.
+      if (message.type() === 'error' && !/ERR_INTERNET_DISCONNECTED \S+\/favicon\.ico$/.test(line)) faults.push(line);
+    });
     page.on('request', (request) => {
       const url = request.url();
       if (url.startsWith('http') && !url.startsWith(site)) faults.push(`outside request: ${url}`);
